@@ -1,0 +1,18 @@
+import { SAMPLE_RATE_HZ, type TimeRange } from "@empanel/shared";
+
+export const FRAMES_PER_SEC = 50;
+export const FRAME_SAMPLE_COUNT = SAMPLE_RATE_HZ / FRAMES_PER_SEC;
+
+/** A recording's loudness and pitch, with one value per 20 ms frame. */
+export interface VoiceTrack {
+  durationSec: number;
+  loudnessDb: Float32Array;
+  /** 0 for an unvoiced frame. */
+  pitchHz: Float32Array;
+  /** The ranges between pauses, in order. */
+  speechRanges: TimeRange[];
+}
+
+export function getFrameIndex(timeSec: number): number {
+  return Math.round(timeSec * FRAMES_PER_SEC);
+}
