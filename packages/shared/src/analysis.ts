@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { scoresSchema } from "./analysisResult";
+import { scoresSchema, tokenUsageSchema } from "./analysisResult";
 import { personaIdSchema } from "./persona";
 import { analysisSetupSchema } from "./setup";
 
@@ -35,7 +35,10 @@ export const analysisSchema = analysisInputSchema.extend({
   jurorPersonaIds: z.array(personaIdSchema),
   /** Null until `status` is `complete`. */
   scores: scoresSchema.nullable(),
+  /** The route of the first panel. */
   route: analysisRouteSchema,
+  /** The total of the `byok` jobs, whichever panel they called; null when there was none. */
+  ownKeyTokenUsage: tokenUsageSchema.nullable(),
   /** The error code, when `status` is `failed`. */
   error: z.string().nullable(),
   createdAt: z.iso.datetime(),

@@ -10,6 +10,7 @@ export const feedbackTextSchema = z.string().max(4000);
 export const scoreCategorySchema = z.enum(["clarity", "persuasion", "credibility", "engagement"]);
 export type ScoreCategory = z.infer<typeof scoreCategorySchema>;
 export const SCORE_CATEGORIES = scoreCategorySchema.options;
+export const SCORE_NAMES = ["overall", ...SCORE_CATEGORIES] as const;
 
 export function createCategorySchema<Value extends z.ZodType>(
   value: Value,

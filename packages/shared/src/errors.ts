@@ -46,6 +46,7 @@ type DeviceErrorCode =
   | "empty_file"
   | "import_failed"
   | "recording_failed"
+  | "take_not_saved"
   | "recording_missing"
   | "storage_full"
   | "store_unavailable"

@@ -34,6 +34,10 @@ export function assertDurationWithinLimit(durationSec: number, maxDurationSec: n
   }
 }
 
+export function hasActiveSubscription(account: Account): boolean {
+  return account.plan !== "free" && !account.isLapsed;
+}
+
 export function getRemainingAnalysisCount(account: Account): number {
   if (account.isLapsed) return 0;
   if (account.plan === "free") return account.freeUsed ? 0 : 1;

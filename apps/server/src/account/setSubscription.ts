@@ -1,4 +1,4 @@
-import type { Account, SubscriptionPlan } from "@empanel/shared";
+import { type Account, hasActiveSubscription, type SubscriptionPlan } from "@empanel/shared";
 import { eq } from "drizzle-orm";
 
 import type { Database } from "../db/openDatabase";
@@ -17,7 +17,7 @@ export async function setSubscription(
   subscription: Subscription,
 ): Promise<Account> {
   const now = new Date();
-  const isActive = user.plan !== "free" && !buildAccount(user, now).isLapsed;
+  const isActive = hasActiveSubscription(buildAccount(user, now));
   const newPeriod = { purchasedAt: now, periodStart: now, analysesThisPeriod: 0 };
   await database
     .update(users)
