@@ -1,0 +1,1 @@
+export { ProgressLayout as default } from "@empanel/app/navigation/TabLayouts";

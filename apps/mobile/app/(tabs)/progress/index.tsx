@@ -1,0 +1,1 @@
+export { ProgressScreen as default } from "@empanel/app/screens/library/ProgressScreen";

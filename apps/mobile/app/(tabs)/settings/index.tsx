@@ -1,0 +1,1 @@
+export { SettingsScreen as default } from "@empanel/app/screens/settings/SettingsScreen";

@@ -1,0 +1,1 @@
+export { ClientViewScreen as default } from "@empanel/app/screens/results/ClientViewScreen";

@@ -1,0 +1,1 @@
+export { JuryBuilderScreen as default } from "@empanel/app/screens/rehearsal/JuryBuilderScreen";

@@ -1,0 +1,1 @@
+export { ObjectionsScreen as default } from "@empanel/app/screens/results/ObjectionsScreen";

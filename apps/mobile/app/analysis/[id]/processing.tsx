@@ -1,0 +1,1 @@
+export { ProcessingScreen as default } from "@empanel/app/screens/rehearsal/ProcessingScreen";

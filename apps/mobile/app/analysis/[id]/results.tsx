@@ -1,0 +1,1 @@
+export { ResultsScreen as default } from "@empanel/app/screens/results/ResultsScreen";

@@ -1,0 +1,1 @@
+export { DraftSetupScreen as default } from "@empanel/app/screens/rehearsal/DraftSetupScreen";

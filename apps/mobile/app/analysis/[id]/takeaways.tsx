@@ -1,0 +1,1 @@
+export { TakeawaysScreen as default } from "@empanel/app/screens/results/TakeawaysScreen";

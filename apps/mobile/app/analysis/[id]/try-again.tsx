@@ -1,0 +1,1 @@
+export { TryAgainScreen as default } from "@empanel/app/screens/rehearsal/TryAgainScreen";

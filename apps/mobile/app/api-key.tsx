@@ -1,0 +1,1 @@
+export { ApiKeyScreen as default } from "@empanel/app/screens/account/ApiKeyScreen";

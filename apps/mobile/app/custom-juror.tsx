@@ -1,0 +1,1 @@
+export { CustomJurorScreen as default } from "@empanel/app/screens/rehearsal/CustomJurorScreen";

@@ -1,0 +1,1 @@
+export { DeleteDataScreen as default } from "@empanel/app/screens/settings/DeleteDataScreen";

@@ -1,0 +1,1 @@
+export { NewAnalysisScreen as default } from "@empanel/app/screens/rehearsal/NewAnalysisScreen";

@@ -1,0 +1,1 @@
+export { SignInScreen as default } from "@empanel/app/screens/account/SignInScreen";
