@@ -4,6 +4,7 @@ import { execa } from "execa";
 
 import { VALID_TEST_API_KEY } from "./model/apiErrors";
 import { PORTS } from "./ports";
+import { runExpo } from "./runExpo";
 import { createDatabaseIfMissing, DEVELOPMENT_DATABASE_URL } from "./server/databases";
 import { isEngineCanned } from "./server/developmentEngine";
 import { SERVER_ENTRY_PATHS } from "./server/startServerProcess";
@@ -30,11 +31,8 @@ Empanel
     stdio: ["ignore", "inherit", "inherit"],
     reject: false,
   });
-  const metro = execa("expo", ["start", "--dev-client", "--port", String(PORTS.metro)], {
-    cwd: import.meta.dirname,
-    preferLocal: true,
-    stdio: "inherit",
-    reject: false,
+  const metro = runExpo(["start", "--dev-client", "--port", String(PORTS.metro)], {
+    isEngineCanned: isCanned,
   });
   // execa ends the remaining process when this one exits.
   const { exitCode } = await Promise.race([server, metro]);

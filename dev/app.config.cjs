@@ -1,0 +1,18 @@
+const mobileConfig = require("@empanel/mobile/app.json");
+
+// Asset paths are relative to the project, so they are redirected to the mobile project's.
+const { expo } = JSON.parse(
+  JSON.stringify(mobileConfig).replaceAll("./assets/", "../apps/mobile/assets/"),
+);
+const bundleId = "app.empanel.development";
+
+module.exports = {
+  ...expo,
+  name: "Empanel Dev",
+  scheme: "empanel-dev",
+  platforms: [...expo.platforms, "web"],
+  ios: { ...expo.ios, bundleIdentifier: bundleId },
+  android: { ...expo.android, package: bundleId },
+  web: { output: "single", favicon: expo.icon },
+  experiments: { ...expo.experiments, typedRoutes: false },
+};
