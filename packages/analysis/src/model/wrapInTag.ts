@@ -1,4 +1,7 @@
-/** Escapes `<`, so that user or model text cannot close its tag and pose as an instruction. */
+/**
+ * Replaces `<`, so that user or model text cannot close its tag and pose as an instruction. The
+ * replacement is punctuation, not an entity, so that a quote containing it still matches.
+ */
 export function wrapInTag(tagName: string, text: string): string {
-  return `<${tagName}>\n${text.replaceAll("<", "&lt;")}\n</${tagName}>`;
+  return `<${tagName}>\n${text.replaceAll("<", "‹")}\n</${tagName}>`;
 }

@@ -37,7 +37,7 @@ export function EditScreen<Values extends FieldValues>({
     </>
   );
   return (
-    <Screen footer={footer}>
+    <Screen isFooterSticky footer={footer}>
       {children}
       {isDirty && !saving.isSuccess && <UnsavedChangesGuard />}
     </Screen>

@@ -17,6 +17,13 @@ export interface Runtime extends JobDependencies {
   queryClient: QueryClient;
 }
 
+async function refetchDatabaseQueries(queryClient: QueryClient): Promise<void> {
+  const filters = { queryKey: [DATABASE_QUERY_KEY] };
+  // Invalidation alone does not restart a query's first fetch, which may predate the write.
+  await queryClient.cancelQueries(filters);
+  await queryClient.invalidateQueries(filters);
+}
+
 /** Opens the library and resumes unfinished work. It waits for no network request. */
 export async function startRuntime(services: Services): Promise<Runtime> {
   // Local reads and writes must also run while the phone is offline.
@@ -29,7 +36,7 @@ export async function startRuntime(services: Services): Promise<Runtime> {
   const database = await LibraryDatabase.open({
     file: services.databaseFile,
     migrations: Object.values(generated.migrations),
-    onChange: () => queryClient.invalidateQueries({ queryKey: [DATABASE_QUERY_KEY] }),
+    onChange: () => refetchDatabaseQueries(queryClient),
   });
   const userStore = new UserStore(services, database);
   await userStore.loadState();

@@ -7,42 +7,47 @@ import { StyleSheet } from "react-native-unistyles";
 import { Column, ContentFrame } from "./layout";
 import { SPACING } from "./theme";
 
-/** A bar at the bottom of a screen that rises with the keyboard. */
-export function ScreenFooter({
-  children,
-  onHeightChange,
-}: PropsWithChildren<{ onHeightChange?: (height: number) => void }>): ReactNode {
-  const insets = useSafeAreaInsets();
+export function ScreenFooter({ children }: PropsWithChildren): ReactNode {
   return (
-    <KeyboardStickyView offset={{ opened: insets.bottom }}>
-      <View
-        style={styles.footer}
-        onLayout={(event) => onHeightChange?.(event.nativeEvent.layout.height)}
-      >
-        <ContentFrame>
-          <Column>{children}</Column>
-        </ContentFrame>
-      </View>
-    </KeyboardStickyView>
+    <View style={styles.footer}>
+      <ContentFrame>
+        <Column>{children}</Column>
+      </ContentFrame>
+    </View>
   );
 }
 
-/** A scrolling screen that keeps the focused field above the keyboard and `footer`. */
-export function Screen({ footer, children }: PropsWithChildren<{ footer?: ReactNode }>): ReactNode {
+interface ScreenProps extends PropsWithChildren {
+  footer?: ReactNode;
+  /** Raises `footer` with the keyboard. A tall footer would leave no room for the field. */
+  isFooterSticky?: boolean;
+}
+
+/** A scrolling screen that keeps the focused field above the keyboard. */
+export function Screen({ footer, isFooterSticky = false, children }: ScreenProps): ReactNode {
+  const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <>
       <KeyboardAwareScrollView
         contentInsetAdjustmentBehavior="automatic"
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="interactive"
-        bottomOffset={footerHeight + SPACING.xl}
+        keyboardDismissMode="on-drag"
+        bottomOffset={2 * SPACING.xl + (isFooterSticky ? footerHeight : 0)}
       >
         <ContentFrame>
           <View style={styles.content}>{children}</View>
         </ContentFrame>
       </KeyboardAwareScrollView>
-      {footer && <ScreenFooter onHeightChange={setFooterHeight}>{footer}</ScreenFooter>}
+      {footer && (
+        <KeyboardStickyView
+          enabled={isFooterSticky}
+          offset={{ opened: insets.bottom }}
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+        >
+          <ScreenFooter>{footer}</ScreenFooter>
+        </KeyboardStickyView>
+      )}
     </>
   );
 }

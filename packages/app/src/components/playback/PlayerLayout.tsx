@@ -3,7 +3,7 @@ import { useQuery } from "@tanstack/react-query";
 import { useEvent } from "expo";
 import { useIsFocused } from "expo-router";
 import { useVideoPlayer, VideoView } from "expo-video";
-import { type PropsWithChildren, type ReactNode, useEffect, useState } from "react";
+import { type PropsWithChildren, type ReactNode, useEffect, useRef, useState } from "react";
 
 import { useRuntime } from "../../hooks/useRuntime";
 import { getErrorMessage } from "../../text/errorMessages";
@@ -17,6 +17,7 @@ const VIDEO_STYLE = { width: "100%", height: "100%" } as const;
 function ActivePlayer({ uri, ...panelProps }: PlayerPanelProps & { uri: string }): ReactNode {
   const playback = usePlayback();
   const player = useVideoPlayer(uri);
+  const videoRef = useRef<VideoView>(null);
   const { isPlaying } = useEvent(player, "playingChange", { isPlaying: player.playing });
   const { status } = useEvent(player, "statusChange", { status: player.status });
   useEffect(() => connectPlayer(player, playback), [player, playback]);
@@ -34,6 +35,7 @@ function ActivePlayer({ uri, ...panelProps }: PlayerPanelProps & { uri: string }
       errorMessage={status === "error" ? "This recording can’t be played." : undefined}
       video={
         <VideoView
+          ref={videoRef}
           player={player}
           style={VIDEO_STYLE}
           nativeControls={false}
@@ -42,6 +44,7 @@ function ActivePlayer({ uri, ...panelProps }: PlayerPanelProps & { uri: string }
         />
       }
       onTogglePlayback={togglePlayback}
+      onEnterFullscreen={() => videoRef.current?.enterFullscreen()}
     />
   );
 }

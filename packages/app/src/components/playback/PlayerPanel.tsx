@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
+import { IconButton } from "../../ui/Button";
 import { CircledIcon } from "../../ui/Icon";
 import { ContentFrame, Row } from "../../ui/layout";
 import { Notice } from "../../ui/Notice";
@@ -19,6 +20,7 @@ export interface PlayerPanelProps {
   isPlaying?: boolean;
   errorMessage?: string;
   onTogglePlayback?: () => void;
+  onEnterFullscreen?: () => void;
 }
 
 export function PlayerPanel({
@@ -28,6 +30,7 @@ export function PlayerPanel({
   isPlaying,
   errorMessage,
   onTogglePlayback,
+  onEnterFullscreen,
 }: PlayerPanelProps): ReactNode {
   return (
     <View style={styles.panel}>
@@ -41,6 +44,13 @@ export function PlayerPanel({
               <CircledIcon name={isPlaying ? "pause" : "play"} size={48} />
             </TouchTarget>
             <Scrubber>{timeline}</Scrubber>
+            {kind === "video" && (
+              <IconButton
+                icon="expand-outline"
+                label="Full screen"
+                onPress={() => onEnterFullscreen?.()}
+              />
+            )}
           </Row>
         )}
       </ContentFrame>

@@ -104,7 +104,11 @@ function ProgressOverview({ entries }: { entries: ProgressEntry[] }): ReactNode 
                     {latest[metric]}
                   </AppText>
                   {change !== undefined && (
-                    <AppText variant="label" color={getChangeAppearance(change).tone} isNumeric>
+                    <AppText
+                      variant="label"
+                      color={metric === "pace" ? "neutral" : getChangeAppearance(change).tone}
+                      isNumeric
+                    >
                       {formatChange(change)}
                     </AppText>
                   )}

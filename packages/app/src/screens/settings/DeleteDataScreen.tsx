@@ -24,6 +24,7 @@ export function DeleteDataScreen(): ReactNode {
 
   return (
     <Screen
+      isFooterSticky
       footer={
         <Button
           variant="destructive"
