@@ -13,7 +13,7 @@ export const SERVER_ENTRY_PATHS = {
 
 export interface ServerProcess {
   url: string;
-  pid: number | undefined;
+  readResidentMegabytes(): Promise<number>;
   /** Returns standard output and standard error so far. */
   getOutput(): string;
   /** Resolves with the exit code. */
@@ -54,7 +54,10 @@ export async function startServerProcess(
 
   return {
     url,
-    pid: subprocess.pid,
+    async readResidentMegabytes() {
+      const { stdout: kilobytes } = await execa("ps", ["-o", "rss=", "-p", String(subprocess.pid)]);
+      return Number(kilobytes) / 1024;
+    },
     getOutput: () => output,
     async stop(signal = "SIGTERM") {
       subprocess.kill(signal);

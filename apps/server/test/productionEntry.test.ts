@@ -1,20 +1,37 @@
 import { once } from "node:events";
-import { readdir } from "node:fs/promises";
+import { mkdtemp, readdir, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
 import { Readable } from "node:stream";
 
 import { FakeMessagesApi } from "@empanel/dev/model/FakeMessagesApi";
 import { startModelServer } from "@empanel/dev/model/startModelServer";
+import { createSyntheticAudio, encodeWav } from "@empanel/dev/samples/syntheticAudio";
 import { ApiClient } from "@empanel/dev/server/ApiClient";
 import { SERVER_ENTRY_PATHS, startServerProcess } from "@empanel/dev/server/startServerProcess";
+import { writeToneSpeechModel } from "@empanel/dev/server/toneSpeechModel";
 import { BUILT_IN_PERSONAS, DEFAULT_ANALYSIS_SETUP } from "@empanel/shared";
 import { execa } from "execa";
 import getPort from "get-port";
-import { beforeEach, describe, expect, it, onTestFinished } from "vitest";
+import { afterAll, beforeEach, describe, expect, it, onTestFinished } from "vitest";
 
 import { getUploadRoot } from "../src/analyses/uploads";
 import { openUpload } from "./support/openUpload";
-import { createSpeechModelDirectory, TWO_TONE_WAV } from "./support/speechModel";
 import { postJson, startBackingServices, waitUntil } from "./support/testServer";
+
+export const TWO_TONE_WAV = await encodeWav(
+  createSyntheticAudio({
+    durationSec: 5,
+    tones: [
+      { startSec: 1, endSec: 1.5, pitchHz: 300 },
+      { startSec: 3, endSec: 3.5, pitchHz: 3500 },
+    ],
+  }),
+);
+
+const modelDirectory = await mkdtemp(join(tmpdir(), "empanel-speech-model-"));
+await writeToneSpeechModel(modelDirectory);
+afterAll(() => rm(modelDirectory, { recursive: true }));
 
 it("names the missing settings and exits with 1", async () => {
   const result = await execa(process.execPath, ["--import", "tsx", SERVER_ENTRY_PATHS.production], {
@@ -36,10 +53,6 @@ describe("the running process", () => {
     onTestFinished(() => server.stop());
   }
 
-  async function readResidentMegabytes() {
-    return Number((await execa("ps", ["-o", "rss=", "-p", String(server.pid)])).stdout) / 1024;
-  }
-
   beforeEach(async () => {
     messagesApi = new FakeMessagesApi();
     const modelServer = await startModelServer(messagesApi);
@@ -49,7 +62,7 @@ describe("the running process", () => {
     settings = {
       ...services.settings,
       EMPANEL_ANTHROPIC_BASE_URL: modelServer.url,
-      EMPANEL_SPEECH_MODEL_DIRECTORY: await createSpeechModelDirectory(),
+      EMPANEL_SPEECH_MODEL_DIRECTORY: modelDirectory,
       EMPANEL_LOG_LEVEL: "debug",
       EMPANEL_SHUTDOWN_TIMEOUT_SEC: "30",
     };
@@ -132,7 +145,7 @@ describe("the running process", () => {
   });
 
   it("ends a 1 GB chunked upload early, in bounded memory", async () => {
-    const initialMegabytes = await readResidentMegabytes();
+    const initialMegabytes = await server.readResidentMegabytes();
     const upload = openUpload(user);
     const [socket] = await once(upload, "socket");
 
@@ -140,6 +153,6 @@ describe("the running process", () => {
     await waitUntil(() => socket.destroyed);
 
     expect(socket.bytesWritten / 2 ** 20).toBeLessThan(300);
-    expect((await readResidentMegabytes()) - initialMegabytes).toBeLessThan(125);
+    expect((await server.readResidentMegabytes()) - initialMegabytes).toBeLessThan(125);
   });
 });

@@ -1,43 +1,42 @@
 import { access } from "node:fs/promises";
 import { join } from "node:path";
 
-import { FULL_SCALE, readTimeRange } from "@empanel/analysis/audio/pcmAudio";
+import { readTimeRange } from "@empanel/analysis/audio/pcmAudio";
 import type { Transcriber } from "@empanel/analysis/transcript/transcriber";
 import { SAMPLE_RATE_HZ } from "@empanel/shared";
-import pLimit from "p-limit";
-import sherpaOnnx from "sherpa-onnx-node";
+import { Piscina } from "piscina";
+import type { RecognitionResult } from "sherpa-onnx-node";
 
 import { joinTokensIntoWords } from "./joinTokensIntoWords";
+import type { SpeechModelPaths } from "./sherpaWorker";
 
-const FEATURE_COUNT = 80;
-const THREADS_PER_CLIP = 2;
-/** Each clip occupies one of libuv's four pool threads; the others remain free for file I/O. */
-const MAX_CONCURRENT_CLIP_COUNT = 2;
+/** Each worker loads its own copy of the model. */
+const WORKER_COUNT = 2;
 /** A shorter clip holds no word, and has too few feature frames for the model's subsampling. */
 const MIN_CLIP_SEC = 0.2;
 
+/** Recognizes in worker threads, because the binding extracts features synchronously. */
 export async function createSherpaTranscriber(modelDirectory: string): Promise<Transcriber> {
-  const model = join(modelDirectory, "model.int8.onnx");
-  const tokens = join(modelDirectory, "tokens.txt");
+  const paths: SpeechModelPaths = {
+    model: join(modelDirectory, "model.int8.onnx"),
+    tokens: join(modelDirectory, "tokens.txt"),
+  };
   // The binding's own error does not name the missing file.
-  await Promise.all([access(model), access(tokens)]);
+  await Promise.all([access(paths.model), access(paths.tokens)]);
 
-  const recognizer = await sherpaOnnx.OfflineRecognizer.createAsync({
-    featConfig: { sampleRate: SAMPLE_RATE_HZ, featureDim: FEATURE_COUNT },
-    modelConfig: { nemoCtc: { model }, tokens, numThreads: THREADS_PER_CLIP },
+  const pool = new Piscina<Int16Array, RecognitionResult>({
+    filename: new URL("sherpaWorkerEntry.js", import.meta.url).href,
+    workerData: paths,
+    minThreads: WORKER_COUNT,
+    maxThreads: WORKER_COUNT,
   });
-  const limit = pLimit(MAX_CONCURRENT_CLIP_COUNT);
+  // One second of silence makes an unusable model fail at startup instead of in a job.
+  await pool.run(new Int16Array(SAMPLE_RATE_HZ));
 
   return {
-    transcribeClip: (audio, timeRange, signal) =>
-      limit(async () => {
-        signal.throwIfAborted();
-        if (timeRange.endSec - timeRange.startSec < MIN_CLIP_SEC) return [];
-        const pcmSamples = await readTimeRange(audio, timeRange);
-        const samples = new Float32Array(pcmSamples).map((sample) => sample / FULL_SCALE);
-        const stream = recognizer.createStream();
-        stream.acceptWaveform({ samples, sampleRate: SAMPLE_RATE_HZ });
-        return joinTokensIntoWords(await recognizer.decodeAsync(stream), timeRange);
-      }),
+    async transcribeClip(audio, timeRange) {
+      if (timeRange.endSec - timeRange.startSec < MIN_CLIP_SEC) return [];
+      return joinTokensIntoWords(await pool.run(await readTimeRange(audio, timeRange)), timeRange);
+    },
   };
 }

@@ -11,6 +11,8 @@ const DECIMATED_HOP_LENGTH = DECIMATED_RATE_HZ / FRAMES_PER_SEC;
 const DECIMATED_WINDOW_LENGTH = 128;
 export const PITCH_WINDOW_SAMPLE_COUNT = DECIMATED_WINDOW_LENGTH * DECIMATION_FACTOR;
 
+/** Only quantiles over whole sentences are reported, and every second frame suffices for those. */
+const FRAME_STEP = 2;
 const MIN_PITCH_HZ = 75;
 const MAX_PITCH_HZ = 500;
 const MIN_CLARITY = 0.8;
@@ -36,11 +38,11 @@ function decimateSamples(samples: Int16Array): Float64Array {
   return output;
 }
 
-/** Returns the pitch in Hz of the first `frameCount` frames, with 0 for an unvoiced frame. */
+/** Returns the pitch in Hz of the first `frameCount` frames, with 0 where unvoiced or skipped. */
 export function measurePitch(samples: Int16Array, frameCount: number): Float32Array {
   const decimated = decimateSamples(samples);
   const pitchHz = new Float32Array(frameCount);
-  for (let frameIndex = 0; frameIndex < frameCount; frameIndex++) {
+  for (let frameIndex = 0; frameIndex < frameCount; frameIndex += FRAME_STEP) {
     const startIndex = frameIndex * DECIMATED_HOP_LENGTH;
     const window = decimated.subarray(startIndex, startIndex + DECIMATED_WINDOW_LENGTH);
     if (window.length < DECIMATED_WINDOW_LENGTH) break;

@@ -7,7 +7,7 @@ export const FRAME_SAMPLE_COUNT = SAMPLE_RATE_HZ / FRAMES_PER_SEC;
 export interface VoiceTrack {
   durationSec: number;
   loudnessDb: Float32Array;
-  /** 0 for an unvoiced frame. */
+  /** 0 for a frame that is unvoiced or was not measured. */
   pitchHz: Float32Array;
   /** The ranges between pauses, in order. */
   speechRanges: TimeRange[];

@@ -10,7 +10,7 @@ import type {
   Speaker,
   TrialPhase,
 } from "@empanel/shared";
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 
 import type { ProgressMetric } from "../state/library/progress";
 

@@ -14,7 +14,6 @@ import { SignInPrompt } from "../../components/account/SignInPrompt";
 import { useAccountRefresh } from "../../hooks/useAccountRefresh";
 import { useRuntime, useUser } from "../../hooks/useRuntime";
 import { formatDate } from "../../text/labels";
-import { AppText } from "../../ui/AppText";
 import { Button } from "../../ui/Button";
 import { Card, ListCard } from "../../ui/Card";
 import { ProgressBar } from "../../ui/charts/ProgressBar";

@@ -1,41 +1,31 @@
-import { mkdtemp, rm, writeFile } from "node:fs/promises";
-import { tmpdir } from "node:os";
+import { writeFile } from "node:fs/promises";
 import { join } from "node:path";
 
-import { createSyntheticAudio, encodeWav } from "@empanel/dev/samples/syntheticAudio";
-import onnxProto from "onnx-proto";
-import { onTestFinished } from "vitest";
+import onnxProto, { type onnx } from "onnx-proto";
 
 const { ModelProto, TensorProto, AttributeProto } = onnxProto.onnx;
 const { FLOAT, INT64 } = TensorProto.DataType;
 const MEL_BIN_COUNT = 80;
 
-/** The generated model transcribes this as "lowtone hightone". */
-export const TWO_TONE_WAV = await encodeWav(
-  createSyntheticAudio({
-    durationSec: 5,
-    tones: [
-      { startSec: 1, endSec: 1.5, pitchHz: 300 },
-      { startSec: 3, endSec: 3.5, pitchHz: 3500 },
-    ],
-  }),
-);
-
-function describeTensor(name, elemType, dimensions) {
+function describeTensor(
+  name: string,
+  elemType: number,
+  dimensions: (string | number)[],
+): onnx.IValueInfoProto {
   const dim = dimensions.map((size) =>
     typeof size === "string" ? { dimParam: size } : { dimValue: size },
   );
   return { name, type: { tensorType: { elemType, shape: { dim } } } };
 }
 
-function createBandWeights(firstBin, lastBin) {
+function createBandWeights(firstBin: number, lastBin: number): number[] {
   return Array.from({ length: MEL_BIN_COUNT }, (_, bin) =>
     bin >= firstBin && bin <= lastBin ? 0.05 : 0,
   );
 }
 
 /** A CTC model with the interface of the real one, whose two tokens respond to two mel bands. */
-function encodeModel() {
+function encodeModel(): Uint8Array {
   const { INTS } = AttributeProto.AttributeType;
   const metadata = {
     vocab_size: "2",
@@ -86,10 +76,8 @@ function encodeModel() {
   }).finish();
 }
 
-export async function createSpeechModelDirectory() {
-  const directory = await mkdtemp(join(tmpdir(), "empanel-speech-model-"));
-  onTestFinished(() => rm(directory, { recursive: true }));
+/** Writes a model that transcribes low sounds as "lowtone" and high sounds as "hightone". */
+export async function writeToneSpeechModel(directory: string): Promise<void> {
   await writeFile(join(directory, "model.int8.onnx"), encodeModel());
   await writeFile(join(directory, "tokens.txt"), "▁lowtone 0\n▁hightone 1\n<blk> 2\n");
-  return directory;
 }
