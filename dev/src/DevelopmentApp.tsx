@@ -3,7 +3,7 @@ import type { Services } from "@empanel/app/services/services";
 import { App } from "@empanel/mobile/App";
 import axios from "axios";
 import { type ReactNode, Suspense, use } from "react";
-import { Platform } from "react-native";
+import { Platform, View } from "react-native";
 
 import { FakeBilling } from "../fakes/FakeBilling";
 import { DevelopmentBar } from "./DevelopmentBar";
@@ -36,10 +36,10 @@ const servicesPromise = createDevelopmentServices();
 function LoadedApp(): ReactNode {
   const services = use(servicesPromise);
   return (
-    <>
+    <View style={{ flex: 1 }}>
       <DevelopmentBar billing={services.billing} />
       <App services={services} />
-    </>
+    </View>
   );
 }
 

@@ -63,7 +63,7 @@ export const browserDecoder: MediaDecoder = {
         { cause },
       );
     });
-    return { kind: video ? "video" : "audio", durationSec: audio.duration };
+    return { kind: video ? "video" : "audio", durationSec: (video ?? audio).duration };
   },
 
   async extractAudio(uri) {

@@ -6,6 +6,7 @@ import type { Device, Services } from "@empanel/app/services/services";
 import type { IncomingFile } from "@empanel/app/services/storage";
 import axios from "axios";
 import { getDocumentAsync } from "expo-document-picker";
+import { LogBox } from "react-native";
 
 import { FakeAppleButton } from "../../fakes/FakeAppleButton";
 import { fakeTranscriber } from "../../samples/fakeTranscriber";
@@ -19,6 +20,9 @@ import {
   fetchBlob,
 } from "./browserStorage";
 import { sampleRecorder } from "./sampleRecorder";
+
+// In a browser, LegendList passes ScrollView's native-only properties on to a DOM element.
+LogBox.ignoreLogs([/React does not recognize the/]);
 
 const browserDevice: Device = {
   createId: () => crypto.randomUUID(),

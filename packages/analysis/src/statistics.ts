@@ -1,3 +1,6 @@
+/** The interquartile range of a normal distribution, in standard deviations. */
+const NORMAL_INTERQUARTILE_RANGE = 1.349;
+
 export function computeSum(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
 }
@@ -14,6 +17,13 @@ export function getQuantile(sortedValues: ArrayLike<number>, fraction: number): 
 
 export function computeMedian(values: number[]): number {
   return getQuantile(Float64Array.from(values).sort(), 0.5);
+}
+
+/** Uses the quartiles, which outliers such as octave errors do not move. */
+export function estimateStandardDeviation(sortedValues: ArrayLike<number>): number {
+  return (
+    (getQuantile(sortedValues, 0.75) - getQuantile(sortedValues, 0.25)) / NORMAL_INTERQUARTILE_RANGE
+  );
 }
 
 export function roundToDecimals(value: number, decimalCount: number): number {

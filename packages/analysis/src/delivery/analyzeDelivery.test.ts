@@ -45,6 +45,20 @@ describe("pace", () => {
   });
 });
 
+it("charts pitch variation within and between sentences together", () => {
+  const recording = createPreparedRecording([
+    { startSec: 0, endSec: 9, text: "First." },
+    { startSec: 9, endSec: 10, text: "Second." },
+  ]);
+  // 4.05 semitones apart, which is a standard deviation of 3.
+  recording.voiceMetrics.segments = [100, 126.35].map((medianPitchHz) => ({
+    medianPitchHz,
+    pitchDeviationSemitones: 4,
+  }));
+
+  expect(analyzeDelivery(recording)[0].points).toMatchObject([{ pitchDeviationSemitones: 5 }]);
+});
+
 describe("pauses", () => {
   it.each([
     ["He knew.", 3, "He signed.", []],

@@ -1,7 +1,8 @@
 import type { VoiceSummary } from "@empanel/shared";
 
-import { computeMedian } from "../statistics";
+import { computeMedian, estimateStandardDeviation, roundToDecimals } from "../statistics";
 import { computeWordsPerMinute, type PacedSegment, sumSpeakingTimeSec } from "../transcript/pace";
+import { convertToSemitones } from "../voice/voiceTrack";
 import type { DeliveryFinding } from "./deliveryFinding";
 import { PACE_GUIDE } from "./guides";
 
@@ -21,15 +22,29 @@ export interface DeliveryPoint extends Omit<VoiceSummary, "medianPitchHz"> {
 
 type SegmentWindow = [MeasuredSegment, ...MeasuredSegment[]];
 
-/** Groups consecutive `segments` until each group has `windowSec` of speech; the last may have less. */
+/** Groups consecutive `segments` by `windowSec` of speech. A shorter remainder joins the last group. */
 function groupIntoWindows(segments: MeasuredSegment[], windowSec: number): SegmentWindow[] {
   const windows: SegmentWindow[] = [];
+  let remainingSec = sumSpeakingTimeSec(segments);
   for (const segment of segments) {
     const window = windows.at(-1);
-    if (window && sumSpeakingTimeSec(window) < windowSec) window.push(segment);
+    if (window && Math.min(sumSpeakingTimeSec(window), remainingSec) < windowSec)
+      window.push(segment);
     else windows.push([segment]);
+    remainingSec -= segment.speakingTimeSec;
   }
   return windows;
+}
+
+/** Combines the variation within segments and between them, as the speaker's overall value does. */
+function combinePitchDeviations(voices: VoiceSummary[]): number | null {
+  const withinSemitones = voices.flatMap((voice) => voice.pitchDeviationSemitones ?? []);
+  if (withinSemitones.length === 0) return null;
+  const levelsSemitones = voices.flatMap(({ medianPitchHz }) =>
+    medianPitchHz ? convertToSemitones(medianPitchHz) : [],
+  );
+  const betweenSemitones = estimateStandardDeviation(Float32Array.from(levelsSemitones).sort());
+  return roundToDecimals(Math.hypot(computeMedian(withinSemitones), betweenSemitones), 1);
 }
 
 /** `segments` belong to one speaker. */
@@ -37,15 +52,12 @@ export function computeDeliveryPoints(segments: MeasuredSegment[]): DeliveryPoin
   const speakingTimeSec = sumSpeakingTimeSec(segments);
   const minWindowSec = Math.min(MIN_CHART_WINDOW_SEC, speakingTimeSec / MIN_CHART_POINT_COUNT);
   const windowSec = Math.max(minWindowSec, speakingTimeSec / CHART_POINT_COUNT);
-  return groupIntoWindows(segments, windowSec).map((window) => {
-    const deviations = window.flatMap(({ voice }) => voice.pitchDeviationSemitones ?? []);
-    return {
-      timeSec: window[0].startSec,
-      wordsPerMinute: computeWordsPerMinute(window),
-      pitchDeviationSemitones: deviations.length > 0 ? computeMedian(deviations) : null,
-      loudnessDb: computeMedian(window.map(({ voice }) => voice.loudnessDb)),
-    };
-  });
+  return groupIntoWindows(segments, windowSec).map((window) => ({
+    timeSec: window[0].startSec,
+    wordsPerMinute: computeWordsPerMinute(window),
+    pitchDeviationSemitones: combinePitchDeviations(window.map(({ voice }) => voice)),
+    loudnessDb: computeMedian(window.map(({ voice }) => voice.loudnessDb)),
+  }));
 }
 
 /** `segments` belong to one speaker. */

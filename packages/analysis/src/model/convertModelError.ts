@@ -1,5 +1,6 @@
-import { APIConnectionError, APIError } from "@anthropic-ai/sdk";
 import { CodedError, type ErrorCode } from "@empanel/shared";
+
+import { APIConnectionError, APIError } from "./anthropicSdk";
 
 function getApiErrorCode({ status, errorCode, apiMessage }: APIError): ErrorCode {
   // An `error` event inside a stream has no status.

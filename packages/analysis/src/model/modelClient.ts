@@ -1,5 +1,4 @@
-import Anthropic, { type ClientOptions } from "@anthropic-ai/sdk";
-
+import { Anthropic, type ClientOptions } from "./anthropicSdk";
 import { convertModelError } from "./convertModelError";
 
 export const DEFAULT_MODEL_ID = "claude-sonnet-5-6";

@@ -1,9 +1,9 @@
-import type Anthropic from "@anthropic-ai/sdk";
 import { zodOutputFormat } from "@anthropic-ai/sdk/helpers/zod";
 import { CodedError, getErrorCode, throwIfAborted } from "@empanel/shared";
 import pRetry, { AbortError } from "p-retry";
 import type { z } from "zod";
 
+import type { Anthropic } from "./anthropicSdk";
 import { convertModelError } from "./convertModelError";
 import { addTokenUsage, type ModelSession } from "./modelSession";
 

@@ -5,13 +5,11 @@ import {
   type VoiceSummary,
 } from "@empanel/shared";
 
-import { computeSum, getQuantile, roundToDecimals } from "../statistics";
+import { computeSum, estimateStandardDeviation, getQuantile, roundToDecimals } from "../statistics";
 import { addSpeakingTimes, computeWordsPerMinute, type PacedSegment } from "../transcript/pace";
 import { findPauses } from "./pauses";
-import { getFrameIndex, type VoiceTrack } from "./voiceTrack";
+import { convertToSemitones, getFrameIndex, type VoiceTrack } from "./voiceTrack";
 
-/** The interquartile range of a normal distribution, in standard deviations. */
-const NORMAL_INTERQUARTILE_RANGE = 1.349;
 /** The level of the vowels; lower quantiles fall in the gaps between words. */
 const LOUDNESS_QUANTILE = 0.75;
 const MIN_VOICED_FRAME_COUNT = 3;
@@ -29,13 +27,6 @@ function collectSortedFrames(frames: Float32Array, segments: TranscriptSegment[]
   return values.sort();
 }
 
-/** Estimates the standard deviation from the quartiles, which octave errors do not move. */
-function computePitchDeviationSemitones(sortedPitchHz: Float32Array): number {
-  const rangeSemitones =
-    12 * Math.log2(getQuantile(sortedPitchHz, 0.75) / getQuantile(sortedPitchHz, 0.25));
-  return roundToDecimals(rangeSemitones / NORMAL_INTERQUARTILE_RANGE, 1);
-}
-
 function summarizeVoice(track: VoiceTrack, segments: PacedSegment[]): VoiceSummary {
   const pitchHz = collectSortedFrames(track.pitchHz, segments).filter((value) => value > 0);
   const loudnessDb = collectSortedFrames(track.loudnessDb, segments);
@@ -43,7 +34,9 @@ function summarizeVoice(track: VoiceTrack, segments: PacedSegment[]): VoiceSumma
   return {
     wordsPerMinute: computeWordsPerMinute(segments),
     medianPitchHz: hasPitch ? roundToDecimals(getQuantile(pitchHz, 0.5), 1) : null,
-    pitchDeviationSemitones: hasPitch ? computePitchDeviationSemitones(pitchHz) : null,
+    pitchDeviationSemitones: hasPitch
+      ? roundToDecimals(estimateStandardDeviation(pitchHz.map(convertToSemitones)), 1)
+      : null,
     loudnessDb: roundToDecimals(getQuantile(loudnessDb, LOUDNESS_QUANTILE), 1),
   };
 }

@@ -16,3 +16,8 @@ export interface VoiceTrack {
 export function getFrameIndex(timeSec: number): number {
   return Math.round(timeSec * FRAMES_PER_SEC);
 }
+
+/** Returns semitones above 1 Hz. */
+export function convertToSemitones(frequencyHz: number): number {
+  return 12 * Math.log2(frequencyHz);
+}

@@ -112,7 +112,7 @@ export function describeDelivery({
     {
       id: "pauses",
       title: "Long pauses",
-      value: String(pauses.length),
+      value: `${pauses.length} found`,
       meaning: `A short pause adds weight. Over ${PAUSE_GUIDE.maxInsideSentenceSec} seconds inside a sentence, or ${PAUSE_GUIDE.maxSec} anywhere, can sound like a lost place.`,
       findings: pauses,
     },
@@ -126,7 +126,7 @@ export function describeDelivery({
     {
       id: "hedges",
       title: "Hedges",
-      value: String(hedges.length),
+      value: `${hedges.length} found`,
       meaning:
         "Words like “I think” and “sort of” signal doubt. Keep them only where the doubt is real.",
       findings: hedges,

@@ -32,9 +32,14 @@ export function TrustChart({ subject, reactions, isCompact }: TrustChartProps): 
       onPress: () => playFrom(timeSec),
     }),
   );
+  // Trust holds its level until the next reaction.
+  const steps = markers.flatMap((marker, index) => [
+    { x: marker.x, y: markers[index - 1]?.y ?? 0 },
+    marker,
+  ]);
   const chartProps = {
     description: describeTrust(subject, reactions),
-    lines: [[{ x: 0, y: 0 }, ...markers, { x: durationSec, y: markers.at(-1)?.y ?? 0 }]],
+    lines: [[{ x: 0, y: 0 }, ...steps, { x: durationSec, y: markers.at(-1)?.y ?? 0 }]],
     yTicks: [0],
   };
 

@@ -11,10 +11,9 @@ body { font: 10pt/1.45 -apple-system, Roboto, Inter, "Helvetica Neue", Arial, sa
 [dir] { text-align: left; }
 h1 { font-size: 21pt; line-height: 1.2; margin: 4pt 0; }
 h2 { font-size: 13pt; margin: 18pt 0 6pt; padding-bottom: 3pt; border-bottom: 1pt solid #1f5fbf; }
-h3 { font-size: 11pt; margin-top: 10pt; }
+h3 { font-size: 11pt; margin-top: 12pt; }
 h2, h3 { break-after: avoid; }
 article, .line { break-inside: avoid; }
-article.long { break-inside: auto; margin-bottom: 16pt; }
 .brand { font-size: 8.5pt; font-weight: 700; letter-spacing: 1pt; text-transform: uppercase; color: #1f5fbf; }
 .secondary { color: #59616e; font-size: 9pt; }
 .scores { display: flex; gap: 8pt; margin: 14pt 0 12pt; }
@@ -27,9 +26,6 @@ article.long { break-inside: auto; margin-bottom: 16pt; }
 .gutter { flex: none; width: 112pt; padding-top: 1pt; }
 .quote { font-family: Georgia, "Noto Serif", serif; font-style: italic; }
 `;
-
-/** An entry with more lines may span pages, so that it leaves no page half empty. */
-const MAX_UNBROKEN_LINE_COUNT = 8;
 
 /** The only path from report text into markup. `dir` isolates right-to-left text from its neighbors. */
 function renderText(tagName: string, text: string | undefined, className = ""): string {
@@ -46,8 +42,7 @@ function renderLine({ label, timestamp, quote, text }: ReportLine): string {
 }
 
 function renderEntry({ heading, lines }: ReportEntry): string {
-  const className = lines.length > MAX_UNBROKEN_LINE_COUNT ? "long" : "";
-  return `<article class="${className}">${renderText("h3", heading)}${lines.map(renderLine).join("")}</article>`;
+  return `<article>${renderText("h3", heading)}${lines.map(renderLine).join("")}</article>`;
 }
 
 function renderSection({ heading, entries }: ReportSection): string {

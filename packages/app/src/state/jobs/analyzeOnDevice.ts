@@ -6,6 +6,7 @@ import type { Transcriber } from "@empanel/analysis/transcript/transcriber";
 import type { AnalysisResult, PreparedRecording } from "@empanel/shared";
 
 import { createStoredKeyClient } from "../apiKey";
+import { extractJobAudio } from "./extractJobAudio";
 import { EMPTY_CHECKPOINT, type JobCheckpoint } from "./jobCheckpoint";
 import type { JobContext, StepOutcome } from "./jobContext";
 import { findJob, saveJobCheckpoint } from "./jobRows";
@@ -43,12 +44,12 @@ function createResumableTranscriber(run: DeviceRun, transcriber: Transcriber): T
 }
 
 async function prepareOnDevice(run: DeviceRun): Promise<PreparedRecording> {
-  const { services, input, model, signal, reportProgress } = run;
+  const { services, input, model, reportProgress } = run;
   const transcriber = createResumableTranscriber(
     run,
     await services.speechRecognizer.createTranscriber(),
   );
-  const audio = await services.mediaDecoder.extractAudio(input.recordingUri, signal);
+  const audio = await extractJobAudio(run, input);
   try {
     const preparedRecording = await prepareRecording(model, {
       audio,

@@ -123,6 +123,13 @@ describe("the upload", () => {
     expect([...runtime.services.recordingStore.files.keys()].join()).not.toContain("scratch/");
   });
 
+  it("is refused for a video that decodes to half its length", async () => {
+    analysisId = await createDraft(runtime, {}, { kind: "video", durationSec: 600 });
+    [...runtime.services.recordingStore.files.values()].at(-1).durationSec = 300;
+
+    expect((await submitUntilPhase("failed")).state.errorCode).toBe("unreadable_media");
+  });
+
   it("omits the title", async () => {
     await submitUntilEnd();
 

@@ -6,9 +6,10 @@ import {
   getMaxDurationSec,
   getRemainingAnalysisCount,
   INITIAL_PROGRESS,
+  type Recording,
 } from "@empanel/shared";
 
-import type { ExtractedAudio } from "../../services/media";
+import { extractJobAudio } from "./extractJobAudio";
 import type { JobContext, StepOutcome } from "./jobContext";
 import { type JobInput, loadJobInput } from "./loadJobInput";
 import { ignoreNotFound, sendJobDeletions } from "./sendJobDeletions";
@@ -42,14 +43,9 @@ export async function fetchJobStatus(context: JobContext): Promise<StepOutcome> 
 }
 
 /** A video file is never uploaded. An audio file is, unless its 16 kHz WAV would be smaller. */
-async function extractAudioIfNeeded(
-  { services, signal }: JobContext,
-  { recording, recordingUri }: JobInput,
-): Promise<ExtractedAudio | null> {
+function canUploadOriginal({ kind, sizeBytes, durationSec }: Recording): boolean {
   // `durationSec` is rounded down.
-  const isCompactAudio =
-    recording.kind === "audio" && recording.sizeBytes <= getWavSizeBytes(recording.durationSec + 1);
-  return isCompactAudio ? null : services.mediaDecoder.extractAudio(recordingUri, signal);
+  return kind === "audio" && sizeBytes <= getWavSizeBytes(durationSec + 1);
 }
 
 async function submitRequest(
@@ -81,7 +77,9 @@ export async function uploadJob(context: JobContext): Promise<StepOutcome> {
   if (input.analysisRequest.existingResult) return submitRequest(context, input, null);
 
   assertDurationWithinLimit(input.recording.durationSec, getMaxDurationSec(account.plan));
-  const extractedAudio = await extractAudioIfNeeded(context, input);
+  const extractedAudio = canUploadOriginal(input.recording)
+    ? null
+    : await extractJobAudio(context, input);
   try {
     return await submitRequest(context, input, extractedAudio?.uri ?? input.recordingUri);
   } finally {

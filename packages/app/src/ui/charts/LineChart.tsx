@@ -1,14 +1,19 @@
 import { type ReactNode, useState } from "react";
-import { View } from "react-native";
+import { Pressable, View } from "react-native";
 import Svg, { Circle, G, Line, Polyline, Rect } from "react-native-svg";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 
 import { AppText } from "../AppText";
 import type { Action } from "../Button";
 import { Row } from "../layout";
-import { MIN_TOUCH_SIZE, type Tone } from "../theme";
-import { TouchTarget } from "../TouchTarget";
-import { type ChartPoint, computeExtent, type Interval, scaleValue } from "./scales";
+import { RADII, type Tone } from "../theme";
+import {
+  type ChartPoint,
+  computeExtent,
+  computeTouchInterval,
+  type Interval,
+  scaleValue,
+} from "./scales";
 
 /** Keeps markers at the ends of the domains inside the drawing. */
 export const CHART_INSET = 8;
@@ -56,6 +61,7 @@ export function LineChart({
   function scaleY(value: number): number {
     return scaleValue(value, yDomain, [height - CHART_INSET, CHART_INSET]);
   }
+  const markerPositions = markers.map((marker) => scaleX(marker.x));
 
   return (
     <View onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
@@ -109,7 +115,7 @@ export function LineChart({
         </Svg>
         {hasTickLabels &&
           yTicks.map((tick) => (
-            <View key={tick} style={styles.overlay(0, scaleY(tick) - TICK_LABEL_HEIGHT / 2)}>
+            <View key={tick} style={styles.tickLabel(scaleY(tick) - TICK_LABEL_HEIGHT / 2)}>
               <AppText variant="caption" isNumeric allowFontScaling={false}>
                 {tick}
               </AppText>
@@ -128,19 +134,29 @@ export function LineChart({
           </Row>
         </View>
       )}
-      {markers.map(({ x, y, label, onPress }, index) => (
-        <View
-          key={index}
-          style={styles.overlay(scaleX(x) - MIN_TOUCH_SIZE / 2, scaleY(y) - MIN_TOUCH_SIZE / 2)}
-        >
-          <TouchTarget aria-label={label} onPress={onPress} />
-        </View>
-      ))}
+      {markers.map(({ x, label, onPress }, index) => {
+        const [start, end] = computeTouchInterval(scaleX(x), markerPositions);
+        return (
+          <Pressable
+            key={index}
+            role="button"
+            aria-label={label}
+            onPress={onPress}
+            style={({ pressed }) => [
+              styles.touchColumn,
+              pressed && styles.pressedColumn,
+              { left: start, width: end - start, height },
+            ]}
+          />
+        );
+      })}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  overlay: (left: number, top: number) => ({ position: "absolute", left, top }),
+const styles = StyleSheet.create((theme) => ({
+  tickLabel: (top: number) => ({ position: "absolute", top }),
   xAxis: (paddingLeft: number) => ({ paddingLeft }),
-});
+  touchColumn: { position: "absolute", top: 0, borderRadius: RADII.control },
+  pressedColumn: { backgroundColor: theme.colors.primary, opacity: 0.15 },
+}));

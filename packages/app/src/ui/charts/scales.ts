@@ -1,3 +1,5 @@
+import { MIN_TOUCH_SIZE } from "../theme";
+
 export type Interval = [start: number, end: number];
 
 export interface ChartPoint {
@@ -14,4 +16,13 @@ export function scaleValue(value: number, domain: Interval, range: Interval): nu
 
 export function computeExtent(values: number[]): Interval {
   return [Math.min(...values), Math.max(...values)];
+}
+
+/** Ends halfway to each neighbor in `positions`, so that a tap selects the nearest marker. */
+export function computeTouchInterval(position: number, positions: number[]): Interval {
+  const midpoints = positions.map((otherPosition) => (position + otherPosition) / 2);
+  return [
+    Math.max(position - MIN_TOUCH_SIZE / 2, ...midpoints.filter((midpoint) => midpoint < position)),
+    Math.min(position + MIN_TOUCH_SIZE / 2, ...midpoints.filter((midpoint) => midpoint > position)),
+  ];
 }
