@@ -22,7 +22,6 @@ export const existingResultSchema = analysisResultSchema.pick({
   voiceMetrics: true,
   jurorResults: true,
 });
-export type ExistingResult = z.infer<typeof existingResultSchema>;
 
 /** The `analysisRequest` field of `POST /analyses`. */
 export const analysisRequestSchema = z

@@ -84,7 +84,6 @@ export const objectionRiskSchema = timedQuoteSchema.extend({
   explanation: feedbackTextSchema,
   saferWording: feedbackTextSchema,
 });
-export type ObjectionRisk = z.infer<typeof objectionRiskSchema>;
 
 /** The consultant's check of one priority of the earlier take against the new take. */
 export const priorityFollowUpSchema = z.object({

@@ -84,6 +84,7 @@ export function SegmentedControl<Value extends string>({
 const styles = StyleSheet.create((theme) => ({
   chipGroup: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.sm },
   chip: {
+    marginVertical: SPACING.xs,
     paddingHorizontal: 14,
     paddingVertical: 9,
     borderRadius: RADII.pill,

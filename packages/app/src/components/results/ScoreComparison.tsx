@@ -22,7 +22,7 @@ function ScoreChangeRow({
 }): ReactNode {
   return (
     <View accessible aria-label={`${label}: from ${before} to ${after}`}>
-      <Grid minColumnWidth={150}>
+      <Grid minColumnWidth={120}>
         <AppText variant="headline">{label}</AppText>
         <Row isJustified>
           <Row>
