@@ -59,6 +59,18 @@ describe("a job", () => {
     });
   });
 
+  it("applies the plan's duration limit to Add Jurors", async () => {
+    const { result } = await user.runAnalysis(SPEECH_WAV);
+    const overrides = {
+      existingResult: { ...result, durationSec: 700 },
+      personas: [BUILT_IN_PERSONAS[5]],
+    };
+
+    expect(await (await server.createUser("free")).runAnalysis(null, overrides)).toMatchObject({
+      error: { code: "recording_too_long" },
+    });
+  });
+
   it("adds jurors without transcribing again", async () => {
     const { result: existingResult } = await user.runAnalysis(SPEECH_WAV);
     server.transcriber.transcribeClip.mockRejectedValue(new Error("unexpected transcription"));

@@ -167,6 +167,17 @@ it("deletes an account's running job with the account", async () => {
   expect(server.jobStore.listJobs()).toEqual([]);
 });
 
+it("grants no second free analysis to a recreated account", async () => {
+  const server = await startServerWithCode();
+  const user = new ApiClient(server.url, await (await verifyCode(server)).json());
+  await server.database.update(users).set({ freeUsed: true });
+
+  await user.sendRequest("DELETE", "/me");
+  await requestCode(server);
+
+  expect(await (await verifyCode(server)).json()).toMatchObject({ account: { freeUsed: true } });
+});
+
 it("deletes expired codes, sessions and counters", async () => {
   const server = await startServerWithCode();
   await server.createUser();

@@ -17,7 +17,7 @@ export interface JobDefinition {
   runTask: (controls: AnalysisControls) => Promise<AnalysisResult>;
 }
 
-/** A failure of the operator's Anthropic account is not the user's to read or to fix. */
+/** Maps provider errors to `analysis_unavailable`, because they concern the operator's account. */
 function describeFailure(error: unknown): ApiError {
   const code = getErrorCode(error);
   const message = error instanceof CodedError ? error.message : "unexpected server error";

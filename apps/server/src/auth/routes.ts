@@ -6,6 +6,7 @@ import {
 } from "@empanel/shared";
 import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
 
+import { restoreFreeUsage } from "../account/usedFreeTrials";
 import { upsertAppleUser, upsertEmailUser } from "../account/users";
 import type { ServerDependencies } from "../dependencies";
 import { verifyAppleToken } from "./appleToken";
@@ -34,7 +35,8 @@ export const registerAuthRoutes: FastifyPluginAsyncZod<ServerDependencies> = asy
     { schema: { body: emailVerifyRequestSchema, response: { 200: sessionSchema } } },
     async ({ body }) => {
       await redeemSignInCode(dependencies, body);
-      return createSession(database, await upsertEmailUser(database, body.email));
+      const user = await upsertEmailUser(database, body.email);
+      return createSession(database, await restoreFreeUsage(dependencies, user));
     },
   );
 
@@ -43,7 +45,8 @@ export const registerAuthRoutes: FastifyPluginAsyncZod<ServerDependencies> = asy
     { schema: { body: appleSignInRequestSchema, response: { 200: sessionSchema } } },
     async ({ body }) => {
       const subject = await verifyAppleToken(dependencies, body);
-      return createSession(database, await upsertAppleUser(database, subject));
+      const user = await upsertAppleUser(database, subject);
+      return createSession(database, await restoreFreeUsage(dependencies, user));
     },
   );
 

@@ -1,4 +1,4 @@
-import { createHmac, randomInt } from "node:crypto";
+import { randomInt } from "node:crypto";
 
 import {
   CodedError,
@@ -9,20 +9,15 @@ import { addMinutes } from "date-fns";
 import { secondsInHour } from "date-fns/constants";
 import { and, eq, gt, lt, sql } from "drizzle-orm";
 
-import type { Config } from "../config";
 import { enforceRateLimit } from "../db/enforceRateLimit";
 import { signInCodes } from "../db/schema";
 import type { ServerDependencies } from "../dependencies";
+import { hashValue } from "../hashValue";
 
 const CODE_DIGIT_COUNT = 6;
 const MAX_ATTEMPT_COUNT = 5;
 const HOURLY_SENDS_PER_ADDRESS = 5;
 const HOURLY_SENDS_PER_IP = 30;
-
-/** Keyed, because an unkeyed hash of six digits or of an IP address can be reversed by enumeration. */
-function hashValue(config: Config, value: string): string {
-  return createHmac("sha256", config.EMPANEL_HASH_SECRET).update(value).digest("hex");
-}
 
 /** Returns a new code, which replaces any earlier code for `email`. */
 export async function createSignInCode(

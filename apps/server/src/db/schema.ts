@@ -51,3 +51,6 @@ export const counters = pgTable("counters", {
   count: integer().notNull(),
   expiresAt: timestamp({ withTimezone: true }).notNull(),
 });
+
+/** Deleted accounts that had used their free analysis. */
+export const usedFreeTrials = pgTable("used_free_trials", { identityHash: text().primaryKey() });
