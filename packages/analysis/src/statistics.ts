@@ -16,7 +16,9 @@ export function getQuantile(sortedValues: ArrayLike<number>, fraction: number): 
 }
 
 export function computeMedian(values: number[]): number {
-  return getQuantile(Float64Array.from(values).sort(), 0.5);
+  const sortedValues = [...values].sort((first, second) => first - second);
+  const middleIndex = (sortedValues.length - 1) / 2;
+  return computeMean(sortedValues.slice(Math.floor(middleIndex), Math.ceil(middleIndex) + 1));
 }
 
 /** Uses the quartiles, which outliers such as octave errors do not move. */

@@ -4,7 +4,7 @@ import { scoresSchema, tokenUsageSchema } from "./analysisResult";
 import { personaIdSchema } from "./persona";
 import { analysisSetupSchema } from "./setup";
 
-export const MAX_TITLE_LENGTH = 120;
+const MAX_TITLE_LENGTH = 120;
 
 export const analysisTitleSchema = z
   .string()

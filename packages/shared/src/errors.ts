@@ -15,6 +15,7 @@ const analysisErrorCodes = [
   "model_not_found",
   "model_overloaded",
   "model_unreachable",
+  "model_stream_broken",
   "model_request_rejected",
 ] as const;
 

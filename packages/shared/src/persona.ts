@@ -4,7 +4,7 @@ export const MIN_PANEL_SIZE = 3;
 export const MAX_PANEL_SIZE = 12;
 /** The limit on one analysis, over its first panel and every addition. */
 export const MAX_TOTAL_JUROR_COUNT = 24;
-export const MAX_PERSONA_NAME_LENGTH = 60;
+const MAX_PERSONA_NAME_LENGTH = 60;
 export const MAX_PERSONA_TEXT_LENGTH = 1000;
 
 function createPersonaTextSchema(maxLength: number, emptyMessage: string): z.ZodString {

@@ -8,7 +8,7 @@ const IMPORT_EXTENSIONS = ["mp4", "mov", "m4a", "mp3", "wav"];
 export const SAMPLE_RATE_HZ = 16_000;
 
 export const MAX_FRAME_COUNT = 120;
-export const MIN_FRAME_INTERVAL_SEC = 3;
+const MIN_FRAME_INTERVAL_SEC = 3;
 export const FRAME_LONG_SIDE_PX = 640;
 export const FRAME_JPEG_QUALITY = 0.5;
 const MAX_FRAME_BASE64_LENGTH = 1_000_000;

@@ -82,6 +82,12 @@ describe("answer delays", () => {
     ]);
   });
 
+  it("has the mean of the two middle delays as the median of an even count", () => {
+    expect(
+      analyzeDelivery(createPreparedRecording(createExamination([1, 2])))[1].medianAnswerDelaySec,
+    ).toBe(1.5);
+  });
+
   it("accepts a witness who always takes 3.5 s", () => {
     expect(listFindings(createExamination([3.5, 3.5, 5]))).toEqual([]);
   });

@@ -56,7 +56,7 @@ export function findLongPauses(gaps: SegmentGap[]): DeliveryFinding[] {
 /** Returns null when no question is followed by an answer. */
 export function computeMedianAnswerDelaySec(gaps: SegmentGap[]): number | null {
   const delaysSec = gaps.filter(isAnswerDelay).map((gap) => gap.durationSec);
-  return delaysSec.length > 0 ? computeMedian(delaysSec) : null;
+  return delaysSec.length > 0 ? roundToDecimals(computeMedian(delaysSec), 1) : null;
 }
 
 export function findSlowAnswers(gaps: SegmentGap[]): DeliveryFinding[] {

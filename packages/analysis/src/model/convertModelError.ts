@@ -3,7 +3,6 @@ import { CodedError, type ErrorCode } from "@empanel/shared";
 import { APIConnectionError, APIError } from "./anthropicSdk";
 
 function getApiErrorCode({ status, errorCode, apiMessage }: APIError): ErrorCode {
-  // An `error` event inside a stream has no status.
   if (status === undefined || status >= 500 || status === 408 || status === 409)
     return "model_overloaded";
   // A 4xx without the API's error body comes from an intermediary, such as a captive portal.
@@ -24,10 +23,8 @@ export function convertModelError(error: unknown): CodedError {
     return new CodedError(
       getApiErrorCode(error),
       `Messages API call failed with status ${error.status ?? "none"}, type ${error.type}, requestID ${error.requestID}`,
+      { retryAfterSec: Number(error.headers?.get("retry-after")) || undefined },
     );
   }
-  return new CodedError(
-    "model_unreachable",
-    "connection to the Messages API failed or ended before message_stop",
-  );
+  return new CodedError("model_unreachable", "connection to the Messages API failed");
 }

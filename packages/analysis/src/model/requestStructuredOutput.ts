@@ -54,8 +54,11 @@ async function streamMessage(
     return await stream.finalMessage();
   } catch (error) {
     // The SDK retries failures that precede the response, but not those inside the stream.
-    const isBrokenStream = Boolean(stream.response) && !stream.aborted;
-    throw isBrokenStream ? convertModelError(error) : new AbortError(convertModelError(error));
+    if (!stream.response || stream.aborted) throw new AbortError(convertModelError(error));
+    throw new CodedError(
+      "model_stream_broken",
+      `the stream of requestID ${stream.request_id} ended before message_stop`,
+    );
   }
 }
 

@@ -4,7 +4,7 @@ import { roundToDecimals } from "../statistics";
 
 /** Also separates speakers when the recognizer adds no punctuation. */
 const SEGMENT_GAP_SEC = 0.7;
-const MAX_SEGMENT_WORD_COUNT = 50;
+const FORCED_SPLIT_WORD_COUNT = 50;
 const ABBREVIATION_PATTERN = /^(Mr|Mrs|Ms|Dr|Prof|Sgt|Lt|Det|St|Jr|Sr|vs?|[A-Z])\.$/;
 
 export function isSentenceEnd(word: string): boolean {
@@ -29,7 +29,7 @@ function canAppendWord(segment: TranscriptSegment, word: TimedWord): boolean {
   return (
     !isSentenceEnd(segment.words.at(-1)?.text ?? "") &&
     word.startSec - segment.endSec < SEGMENT_GAP_SEC &&
-    segment.words.length < MAX_SEGMENT_WORD_COUNT
+    segment.words.length < FORCED_SPLIT_WORD_COUNT
   );
 }
 

@@ -1,5 +1,6 @@
 import type { PreparedRecording, VoiceMetrics, VoiceSummary } from "@empanel/shared";
 
+import { listSegmentGaps } from "../../delivery/findSilences";
 import { classifyPitchDeviation, PACE_GUIDE } from "../../delivery/guides";
 import { wrapInTag } from "../../model/wrapInTag";
 
@@ -20,15 +21,17 @@ function describeSegmentVoice(voice: VoiceSummary, speakerVoice: VoiceSummary): 
   return ` (${descriptions.join(", ")})`;
 }
 
-function formatTranscript({ transcript: { segments }, voiceMetrics }: PreparedRecording): string {
-  const lines = segments.flatMap((segment, index) => {
+function formatTranscript(recording: PreparedRecording): string {
+  const { transcript, voiceMetrics } = recording;
+  const gaps = listSegmentGaps(recording);
+  const lines = transcript.segments.flatMap((segment, index) => {
     const voice = voiceMetrics.segments[index];
     const speakerVoice = voiceMetrics.speakers.find(({ speaker }) => speaker === segment.speaker);
     const isMeasured = voice && speakerVoice && segment.words.length >= MIN_MEASURED_WORD_COUNT;
     const delivery = isMeasured ? describeSegmentVoice(voice, speakerVoice) : "";
     const line = `[${segment.startSec.toFixed(1)}] ${segment.speaker}${delivery}: ${segment.text}`;
 
-    const pauseSec = (segments[index + 1]?.startSec ?? segment.endSec) - segment.endSec;
+    const pauseSec = gaps[index]?.durationSec ?? 0;
     return pauseSec >= MIN_MARKED_PAUSE_SEC
       ? [line, `(silence, ${pauseSec.toFixed(1)} s)`]
       : [line];

@@ -32,8 +32,9 @@ function describeEvent(setup: AnalysisSetup): string {
   if (mode === "presentation") {
     return `The recording is ${PHASE_NAMES[trialPhase]} by ${COUNSEL_NAMES[partySide]}.`;
   }
-  const examination =
-    trialPhase === "direct" || trialPhase === "cross" ? PHASE_NAMES[trialPhase] : "an examination";
+  // Attorneys often practice cross on their own witness, so `partySide` does not name the examiner.
+  if (trialPhase === "cross") return `The recording is ${PHASE_NAMES.cross} of a witness.`;
+  const examination = trialPhase === "direct" ? PHASE_NAMES.direct : "an examination";
   return `The recording is ${examination} of a witness by ${COUNSEL_NAMES[partySide]}.`;
 }
 
