@@ -41,11 +41,13 @@ export function AppProvider({
   }, [startup]);
 
   useEffect(() => {
-    const subscription = AppState.addEventListener("change", (state) =>
-      focusManager.setFocused(state === "active"),
-    );
+    const subscription = AppState.addEventListener("change", (state) => {
+      focusManager.setFocused(state === "active");
+      // iOS can launch the app in the background, where the locked keystore fails the startup.
+      if (state === "active" && startup.status === "failed") setStartup({ status: "starting" });
+    });
     return () => subscription.remove();
-  }, []);
+  }, [startup.status]);
 
   switch (startup.status) {
     case "starting":

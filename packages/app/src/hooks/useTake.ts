@@ -31,7 +31,7 @@ export function useTake(input: DraftInput): Take {
   const [status, setStatus] = useState(INITIAL_STATUS);
   const [isStoppedByUser, setIsStoppedByUser] = useState(false);
 
-  const recording = useMutation({
+  const takeMutation = useMutation({
     mutationFn({
       captureDevice,
       maxDurationSec,
@@ -50,12 +50,12 @@ export function useTake(input: DraftInput): Take {
   });
 
   function startTake(maxDurationSec: number): void {
-    // `recording.isPending` lags by a render, so it would let a double tap start two takes.
+    // `takeMutation.isPending` lags by a render, so it would let a double tap start two takes.
     if (!device || runtime.queryClient.isMutating({ mutationKey: ["take"] }) > 0) return;
     void impactAsync();
     setStatus(INITIAL_STATUS);
     setIsStoppedByUser(false);
-    recording.mutate({ captureDevice: device, maxDurationSec });
+    takeMutation.mutate({ captureDevice: device, maxDurationSec });
   }
 
   function stopTake(): void {
@@ -65,15 +65,15 @@ export function useTake(input: DraftInput): Take {
   }
 
   // Leaving would unmount the camera and lose the take, so going back ends and saves it instead.
-  usePreventRemove(recording.isPending, stopTake);
+  usePreventRemove(takeMutation.isPending, stopTake);
 
   return {
     ...status,
     isDeviceReady: device !== null,
-    isActive: recording.isPending,
-    draftId: recording.data,
+    isActive: takeMutation.isPending,
+    draftId: takeMutation.data,
     isStoppedByUser,
-    error: recording.error,
+    error: takeMutation.error,
     setDevice,
     startTake,
     stopTake,

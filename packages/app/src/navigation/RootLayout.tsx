@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { DarkTheme, DefaultTheme, router, Stack, type Theme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useEffect } from "react";
@@ -7,6 +6,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { useUnistyles } from "react-native-unistyles";
 
 import { useRuntime } from "../hooks/useRuntime";
+import { SheetHost } from "../ui/SheetHost";
 import { ThemedStack } from "./ThemedStack";
 
 const TITLES_BY_ROUTE = {
@@ -59,7 +59,7 @@ export function RootLayout(): ReactNode {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <ThemeProvider value={navigationTheme}>
-          <BottomSheetModalProvider>
+          <SheetHost>
             <StatusBar />
             <ThemedStack>
               <Stack.Screen name="(tabs)" options={{ headerShown: false, title: "Library" }} />
@@ -71,7 +71,7 @@ export function RootLayout(): ReactNode {
                 <Stack.Screen key={name} name={name} options={{ title }} />
               ))}
             </ThemedStack>
-          </BottomSheetModalProvider>
+          </SheetHost>
         </ThemeProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>

@@ -23,15 +23,24 @@ export function ThemedStack({ children }: PropsWithChildren): ReactNode {
 
 /** Only iOS has a collapsing large title; elsewhere the bar's own title is enlarged. */
 export function createLargeTitleOptions(title: string): NativeStackNavigationOptions {
-  return Platform.OS === "ios"
-    ? { title, headerLargeTitleEnabled: true }
-    : { title, headerTitleStyle: { fontSize: 28, fontWeight: "700" } };
+  if (Platform.OS !== "ios")
+    return { title, headerTitleStyle: { fontSize: 28, fontWeight: "700" } };
+  // Before iOS 26 the collapsed bar is transparent unless it is given a blur.
+  const headerBlurEffect = parseInt(Platform.Version) < 26 ? "systemChromeMaterial" : undefined;
+  return {
+    title,
+    headerLargeTitleEnabled: true,
+    headerLargeStyle: { backgroundColor: "transparent" },
+    headerBlurEffect,
+  };
 }
 
 /** Puts `children` at the trailing end of the current screen's navigation bar. */
 export function HeaderActions({ children }: PropsWithChildren): ReactNode {
   return (
-    <Stack.Screen options={{ headerRight: () => <View style={styles.actions}>{children}</View> }} />
+    <Stack.Screen
+      options={{ headerRight: () => children && <View style={styles.actions}>{children}</View> }}
+    />
   );
 }
 

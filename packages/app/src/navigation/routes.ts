@@ -53,7 +53,7 @@ export function returnToLibrary(): void {
   router.navigate("/");
 }
 
-/** A screen that a link opened has nothing under it. */
+/** A screen opened by a deep link can have an empty back stack. */
 export function closeScreen(): void {
   if (router.canGoBack()) router.back();
   else router.replace("/");

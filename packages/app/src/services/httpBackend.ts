@@ -8,7 +8,7 @@ import { type HttpResponse, parseApiResponse } from "./parseApiResponse";
 const REQUEST_TIMEOUT_MS = 60_000;
 /** An Add Jurors request carries up to 12 MB of frames. */
 const FORM_REQUEST_TIMEOUT_MS = 10 * 60_000;
-const UPLOAD_STALL_TIMEOUT_MS = 45_000;
+const UPLOAD_STALL_TIMEOUT_SEC = 45;
 
 const emptyBodySchema = z.literal("").transform(() => undefined);
 
@@ -43,19 +43,22 @@ async function uploadWithStallTimeout(
   upload: FileUpload,
 ): Promise<HttpResponse> {
   const stallController = new AbortController();
-  let stallTimer: ReturnType<typeof setTimeout> | undefined;
+  // Counts ticks instead of wall time, because iOS continues an upload while the app is suspended.
+  let idleSec = 0;
+  const stallTimer = setInterval(() => {
+    idleSec++;
+    if (idleSec >= UPLOAD_STALL_TIMEOUT_SEC) stallController.abort();
+  }, 1000);
 
   function reportProgress(fraction: number): void {
-    clearTimeout(stallTimer);
-    stallTimer = setTimeout(() => stallController.abort(), UPLOAD_STALL_TIMEOUT_MS);
+    idleSec = 0;
     upload.onProgress(fraction);
   }
 
-  reportProgress(0);
   const signal = AbortSignal.any([upload.signal, stallController.signal]);
   return uploadFile({ ...upload, signal, onProgress: reportProgress })
     .catch(throwNetworkError)
-    .finally(() => clearTimeout(stallTimer));
+    .finally(() => clearInterval(stallTimer));
 }
 
 export function createHttpBackend(apiUrl: string, uploadFile: FileUploader): Backend {

@@ -77,7 +77,7 @@ export class UserStore {
       return await sendRequest(token);
     } catch (error) {
       if (getErrorCode(error) === "unauthorized" && token === this.token) {
-        await this.clearSession({ isOnboarded: true });
+        await this.clearSession();
         this.sessionExpired$.fire();
       }
       throw error;
@@ -102,7 +102,7 @@ export class UserStore {
         .then(() => backend.deleteSession(token))
         .catch(() => {});
     }
-    await this.clearSession({ isOnboarded: this.getState().hasApiKey });
+    await this.clearSession();
   }
 
   async saveApiKey(apiKey: string): Promise<void> {
@@ -116,9 +116,9 @@ export class UserStore {
     await this.loadState();
   }
 
-  private async clearSession({ isOnboarded }: Pick<Preferences, "isOnboarded">): Promise<void> {
+  private async clearSession(): Promise<void> {
     this.token = null;
     await this.services.keystore.deleteSecret("sessionToken");
-    await this.updatePreferences({ account: null, isOnboarded });
+    await this.updatePreferences({ account: null });
   }
 }

@@ -1,7 +1,7 @@
 import { eq } from "drizzle-orm";
 
 import { recordings } from "./database/schema";
-import { listJobs } from "./jobs/jobRows";
+import { listHostedJobIds, listJobs } from "./jobs/jobRows";
 import { findAnalysisDetails } from "./library/analyses";
 import type { Runtime } from "./runtime";
 
@@ -39,12 +39,12 @@ export async function deleteAccount({
 export async function deleteAllData(runtime: Runtime): Promise<void> {
   const { services, database, userStore, jobRunner, queryClient } = runtime;
   jobRunner.abortRuns();
-  const hostedJobs = (await listJobs(database)).filter((job) => job.route === "hosted");
+  const hostedJobIds = await listHostedJobIds(database);
 
   await services.recordingStore.deleteAllFiles();
   await services.keystore.deleteSecret("anthropicApiKey");
   await database.recreateFile();
   await userStore.loadState();
-  await userStore.signOut(hostedJobs.map((job) => job.id));
+  await userStore.signOut(hostedJobIds);
   queryClient.clear();
 }

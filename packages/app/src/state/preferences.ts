@@ -5,7 +5,7 @@ import { preferences } from "./database/schema";
 import type { DraftInput } from "./library/analyses";
 
 export interface Preferences {
-  /** Whether the user has passed Onboarding. It stays true when a session expires. */
+  /** Whether the user has passed Onboarding. Only Delete All Data resets it. */
   isOnboarded: boolean;
   /** The last response of `GET /me`; null when signed out. */
   account: Account | null;
@@ -14,6 +14,8 @@ export interface Preferences {
   lastPersonaIds: string[];
   /** The setup of the take being recorded, kept so that it survives a crash. */
   pendingTake: DraftInput | null;
+  /** By `localUri`: the launches at which an orphaned file was unplayable. */
+  failedRecoveryCounts: Record<string, number>;
 }
 
 export const DEFAULT_PREFERENCES: Preferences = {
@@ -23,6 +25,7 @@ export const DEFAULT_PREFERENCES: Preferences = {
   hasConsented: false,
   lastPersonaIds: [],
   pendingTake: null,
+  failedRecoveryCounts: {},
 };
 
 export async function loadPreferences(database: LibraryDatabase): Promise<Preferences> {

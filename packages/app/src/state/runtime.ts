@@ -5,7 +5,7 @@ import { LibraryDatabase } from "./database/LibraryDatabase";
 import generated from "./database/migrations/migrations";
 import type { JobDependencies } from "./jobs/jobContext";
 import { JobRunner } from "./jobs/JobRunner";
-import { collectOrphanedFiles, recoverOrphanedFiles } from "./library/drafts";
+import { collectOrphanedFiles, recoverOrphanedFiles } from "./library/recovery";
 import { UserStore } from "./UserStore";
 
 /** The first element of the key of every query that reads the database. */
@@ -45,9 +45,7 @@ export async function startRuntime(services: Services): Promise<Runtime> {
   // Orphans are listed before any screen can start a take; probing them need not delay the launch.
   await services.recordingStore.deleteTemporaryFiles();
   const orphanedUris = await collectOrphanedFiles(dependencies);
-  const { pendingTake } = userStore.getState();
-  void recoverOrphanedFiles(dependencies, orphanedUris, pendingTake);
-  if (pendingTake) await userStore.updatePreferences({ pendingTake: null });
+  recoverOrphanedFiles(dependencies, orphanedUris).catch(console.error);
 
   const jobRunner = new JobRunner(dependencies);
   await jobRunner.resumeJobs();

@@ -45,7 +45,7 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
 
   subscription_required: "You’ve used your free analysis.",
   subscription_lapsed: "Your subscription has ended. Your Library is still here to read.",
-  quota_exhausted: "You’ve used all 40 analyses for this month.",
+  quota_exhausted: "You’ve used all of this month’s analyses.",
   store_unavailable: "The store can’t be reached. Your plan hasn’t changed.",
   purchase_failed: "The purchase didn’t go through. Your plan hasn’t changed.",
 
@@ -63,6 +63,7 @@ export const ERROR_MESSAGES: Record<ErrorCode, string> = {
   model_not_found: "The AI model Empanel uses isn’t available to your Anthropic account.",
   model_overloaded: "Anthropic is overloaded right now.",
   model_unreachable: "Anthropic can’t be reached. Check your connection.",
+  model_stream_broken: "The connection to Anthropic keeps dropping.",
   model_request_rejected: "Anthropic rejected the request. Update the app and try again.",
 
   microphone_denied:

@@ -71,8 +71,7 @@ export const FOLLOW_UP_LABELS: Record<PriorityFollowUp["status"], string> = {
 
 export const SIMULATION_NOTICE =
   "These jurors are simulated by AI. Their reactions show where the risks are; they don’t predict a verdict.";
-export const ONE_SIDE_NOTICE =
-  "The jury heard only your side, so real jurors may be harder to move.";
+const ONE_SIDE_NOTICE = "The jury heard only your side, so real jurors may be harder to move.";
 export const CLAMPED_TIME_LABEL = "Approximate time";
 
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {

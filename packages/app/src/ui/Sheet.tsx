@@ -12,6 +12,7 @@ import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import { AppText } from "./AppText";
 import { IconButton } from "./Button";
 import { ContentFrame, Row } from "./layout";
+import { openSheetCount$ } from "./SheetHost";
 import { SPACING } from "./theme";
 
 function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
@@ -33,10 +34,12 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
 
   useEffect(() => {
     isMountedRef.current = true;
+    openSheetCount$.set((count) => count + 1);
     Keyboard.dismiss();
     modalRef.current?.present();
     return () => {
       isMountedRef.current = false;
+      openSheetCount$.set((count) => count - 1);
     };
   }, []);
 
@@ -67,7 +70,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
     >
       <BottomSheetScrollView>
         <ContentFrame>
-          <View aria-modal role="dialog" style={styles.content}>
+          <View role="dialog" style={styles.content}>
             <Row isJustified>
               <AppText variant="title" role="heading" numberOfLines={3}>
                 {title}

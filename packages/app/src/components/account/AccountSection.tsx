@@ -8,6 +8,7 @@ import { ListCard } from "../../ui/Card";
 import { ConfirmSheet } from "../../ui/ConfirmSheet";
 import { ListRow } from "../../ui/ListRow";
 import { Section } from "../../ui/Section";
+import { SignInPrompt } from "./SignInPrompt";
 
 export function AccountSection(): ReactNode {
   const runtime = useRuntime();
@@ -22,7 +23,7 @@ export function AccountSection(): ReactNode {
     router.navigate("/delete-data");
   }
 
-  if (!account) return null;
+  if (!account) return <SignInPrompt />;
   return (
     <Section title="Account">
       <ListCard>
@@ -42,7 +43,7 @@ export function AccountSection(): ReactNode {
       {openSheet === "signOut" && (
         <ConfirmSheet
           title="Sign out?"
-          message="Your Library stays on this phone, and whoever signs in next can read it."
+          message="Your Library stays on this phone, and anyone who opens Empanel can read it."
           confirmLabel="Sign Out and Keep Library"
           onConfirm={() => runtime.userStore.signOut()}
           onClose={closeSheet}

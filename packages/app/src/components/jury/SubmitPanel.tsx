@@ -2,6 +2,7 @@ import { getQuotaErrorCode, getRemainingAnalysisCount, type Persona } from "@emp
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
+import { View } from "react-native";
 
 import { useAccountRefresh } from "../../hooks/useAccountRefresh";
 import { useRuntime, useUser } from "../../hooks/useRuntime";
@@ -11,7 +12,7 @@ import { getPanelSizeRange } from "../../state/library/panelRules";
 import { getActiveRoute, type UserState } from "../../state/UserStore";
 import { AppText } from "../../ui/AppText";
 import { Button } from "../../ui/Button";
-import { Column, Row } from "../../ui/layout";
+import { Row } from "../../ui/layout";
 import { ErrorNotice } from "../../ui/Notice";
 import { Sheet } from "../../ui/Sheet";
 import { describeRemainingQuota } from "../account/describePlan";
@@ -63,9 +64,9 @@ export function SubmitPanel({
   return (
     <>
       <ErrorNotice error={submission.error} />
-      <Column gap="none">
+      <View aria-live="polite">
         <Row isJustified canWrap>
-          <AppText variant="headline" aria-live="polite" isNumeric>
+          <AppText variant="headline" isNumeric>
             {personas.length} selected
           </AppText>
           <AppText variant="label" color={isCountValid ? "textSecondary" : "warning"}>
@@ -73,7 +74,7 @@ export function SubmitPanel({
           </AppText>
         </Row>
         <AppText variant="caption">{describeCost(user)}</AppText>
-      </Column>
+      </View>
       <Button
         label="Send to the Jury"
         isDisabled={!isCountValid}

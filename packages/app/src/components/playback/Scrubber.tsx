@@ -51,7 +51,7 @@ export function Scrubber({ children }: PropsWithChildren): ReactNode {
       </GestureDetector>
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label="Playback position"
         aria-valuetext={`${formatTimestamp(timeSec)} of ${formatTimestamp(durationSec)}`}
         accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}

@@ -27,6 +27,8 @@ export function connectPlayer(
   const timeSubscription = player.addListener("timeUpdate", ({ currentTime }) => {
     if (player.playing) timeSec$.set(currentTime);
   });
+  // Android would otherwise resume playing at the next seek.
+  const endSubscription = player.addListener("playToEnd", () => player.pause());
   player.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SEC;
 
   // A player that replaces a released one continues from the same position.
@@ -37,5 +39,6 @@ export function connectPlayer(
     unsubscribeFromRequests();
     statusSubscription.remove();
     timeSubscription.remove();
+    endSubscription.remove();
   };
 }

@@ -14,7 +14,7 @@ export function ExtremeMoments({ analysis, result }: CompletedAnalysis): ReactNo
   const { playFrom } = usePlayback();
   return (
     <Row gap="xs" canWrap>
-      {findExtremeMoments(groupReactionsBySegment(result, analysis.partySide)).map(
+      {findExtremeMoments(groupReactionsBySegment(result, analysis)).map(
         ({ segment, netTrustChange }) => (
           <TouchTarget key={netTrustChange} onPress={() => playFrom(segment.startSec)}>
             <Badge

@@ -1,3 +1,4 @@
+import type { AnalysisSetup, JurorResult } from "@empanel/shared";
 import type { ReactNode } from "react";
 
 import { listReactions } from "../../state/results/trust";
@@ -6,15 +7,21 @@ import { AppText } from "../../ui/AppText";
 import { Row } from "../../ui/layout";
 import { LabeledText, Section } from "../../ui/Section";
 import { ExpandableJurorCard } from "./ExpandableJurorCard";
-import { type JurorProps, LeanBadge } from "./LeanBadge";
+import { LeanBadge } from "./LeanBadge";
 import { MomentList } from "./MomentList";
 import { TrustChart } from "./TrustChart";
 
-export function JurorCard({ juror, partySide }: JurorProps): ReactNode {
+export function JurorCard({
+  juror,
+  setup,
+}: {
+  juror: JurorResult;
+  setup: AnalysisSetup;
+}): ReactNode {
   const summary = (
     <>
       <Row>
-        <LeanBadge juror={juror} partySide={partySide} />
+        <LeanBadge juror={juror} partySide={setup.partySide} />
       </Row>
       <AppText>{juror.summary}</AppText>
     </>
@@ -27,7 +34,7 @@ export function JurorCard({ juror, partySide }: JurorProps): ReactNode {
       >
         <TrustChart
           subject={juror.personaSnapshot.name}
-          reactions={listReactions([juror], partySide)}
+          reactions={listReactions([juror], setup)}
         />
       </Section>
       <MomentList moments={juror.moments} effectLabels={EFFECT_LABELS} />

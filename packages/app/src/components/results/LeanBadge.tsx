@@ -6,12 +6,12 @@ import { describeLean, LEAN_LABELS } from "../../text/labels";
 import { Badge } from "../../ui/Badge";
 import { ALIGNMENT_APPEARANCES } from "./appearances";
 
-export interface JurorProps {
+interface LeanBadgeProps {
   juror: JurorResult;
   partySide: PartySide;
 }
 
-export function LeanBadge({ juror, partySide }: JurorProps): ReactNode {
+export function LeanBadge({ juror, partySide }: LeanBadgeProps): ReactNode {
   return (
     <View accessible aria-label={describeLean(juror)}>
       <Badge

@@ -12,7 +12,7 @@ export function ResultPlayerLayout({
   result,
   children,
 }: PropsWithChildren<CompletedAnalysis>): ReactNode {
-  const reactions = listReactions(result.jurorResults, analysis.partySide);
+  const reactions = listReactions(result.jurorResults, analysis);
   return (
     <PlayerLayout
       recording={recording}

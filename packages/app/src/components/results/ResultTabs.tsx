@@ -112,7 +112,7 @@ export function ResultTabs({ analysis, result }: CompletedAnalysis): ReactNode {
       />
       {activeTab === "jurors" &&
         result.jurorResults.map((juror) => (
-          <JurorCard key={juror.personaId} juror={juror} partySide={analysis.partySide} />
+          <JurorCard key={juror.personaId} juror={juror} setup={analysis} />
         ))}
       {activeTab === "consultant" && <ConsultantTab report={result.consultantReport} />}
       {activeTab === "questioning" && <QuestioningTab report={result.consultantReport} />}

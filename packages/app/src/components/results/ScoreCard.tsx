@@ -119,5 +119,5 @@ const styles = StyleSheet.create((_theme, runtime) => ({
     justifyContent: "center",
     gap: SPACING.lg,
   },
-  categories: { flexGrow: 1, flexShrink: 1, flexBasis: 120 * runtime.fontScale },
+  categories: { flexGrow: 1, maxWidth: "100%", flexBasis: 120 * runtime.fontScale },
 }));

@@ -1,10 +1,10 @@
-import type { Analysis, ErrorCode, QuotaErrorCode } from "@empanel/shared";
+import type { Analysis, QuotaErrorCode } from "@empanel/shared";
 import { useMutation } from "@tanstack/react-query";
 import { notificationAsync } from "expo-haptics";
 import { type Href, router, useIsFocused, useLocalSearchParams } from "expo-router";
 import { type ReactNode, useEffect, useEffectEvent } from "react";
 
-import { JobStages } from "../../components/jury/JobStages";
+import { JobStatusView } from "../../components/jury/JobStatusView";
 import { useDatabaseQuery } from "../../hooks/useDatabaseQuery";
 import { useRuntime } from "../../hooks/useRuntime";
 import { getAnalysisHref, getCompareHref, openSubscribePrompt } from "../../navigation/routes";
@@ -12,14 +12,10 @@ import type { LibraryDatabase } from "../../state/database/LibraryDatabase";
 import type { Job } from "../../state/database/schema";
 import { findJob } from "../../state/jobs/jobRows";
 import { findAnalysisDetails } from "../../state/library/analyses";
-import { ERROR_MESSAGES } from "../../text/errorMessages";
-import { AppText } from "../../ui/AppText";
 import { Button } from "../../ui/Button";
-import { EmptyState } from "../../ui/EmptyState";
 import { ErrorNotice } from "../../ui/Notice";
 import { QueryContent } from "../../ui/QueryContent";
 import { Screen } from "../../ui/Screen";
-import { Heading } from "../../ui/Section";
 import { NotFoundScreen } from "../FailureScreen";
 
 interface AnalysisJob {
@@ -35,84 +31,6 @@ async function findAnalysisJob(
   const job = await findJob(database, analysisId);
   const details = await findAnalysisDetails(database, analysisId);
   return details && { analysis: details.analysis, job };
-}
-
-function JobFailure({ job, errorCode }: { job: Job; errorCode: ErrorCode }): ReactNode {
-  const { jobRunner } = useRuntime();
-  const retry = useMutation({ mutationFn: () => jobRunner.retryJob(job) });
-  return (
-    <>
-      <EmptyState
-        icon="alert-circle-outline"
-        tone="negative"
-        title="The analysis didn’t finish"
-        message={ERROR_MESSAGES[errorCode]}
-        action={{ label: "Retry", onPress: retry.mutate }}
-      />
-      <ErrorNotice error={retry.error} />
-      <AppText variant="caption" isCentered>
-        {job.route === "hosted"
-          ? "Your recording is saved, and this didn’t count against your plan."
-          : "Your recording is saved. Retry skips the jurors who already finished."}
-      </AppText>
-      {job.route === "byok" && (
-        <Button
-          variant="plain"
-          label="API Key Settings"
-          onPress={() => router.navigate("/api-key")}
-        />
-      )}
-    </>
-  );
-}
-
-function JobStatusView({ analysis, job }: { analysis: Analysis; job: Job }): ReactNode {
-  const { state } = job;
-  switch (state.phase) {
-    case "waitingForConnection":
-      return (
-        <EmptyState
-          icon="cloud-offline-outline"
-          tone="warning"
-          title="Waiting for connection"
-          message="Your recording is saved. The analysis will continue by itself when you’re back online."
-        />
-      );
-    case "waitingForSignIn":
-      return (
-        <EmptyState
-          icon="person-circle-outline"
-          title="Waiting for sign-in"
-          message="The analysis will continue once you sign in to the account that started it."
-          action={{ label: "Sign In", onPress: () => router.navigate("/sign-in") }}
-        />
-      );
-    case "backingOff":
-      return (
-        <EmptyState
-          icon="time-outline"
-          tone="warning"
-          title="Trying again shortly"
-          message={`${ERROR_MESSAGES[state.errorCode]} There’s nothing you need to do.`}
-        />
-      );
-    case "failed":
-      return <JobFailure job={job} errorCode={state.errorCode} />;
-    default:
-      return (
-        <>
-          <Heading
-            title={analysis.title}
-            message={
-              state.phase === "polling"
-                ? "You can leave. The report will be waiting in your Library."
-                : "You can leave this screen, but keep Empanel open for now."
-            }
-          />
-          <JobStages job={job} />
-        </>
-      );
-  }
 }
 
 function ActiveJob({ analysis, job }: { analysis: Analysis; job: Job }): ReactNode {
@@ -151,11 +69,13 @@ function JobExit({
   refusalCode?: QuotaErrorCode;
 }): ReactNode {
   const { next } = useLocalSearchParams<{ next?: string }>();
+  const { jobRunner } = useRuntime();
   const isFocused = useIsFocused();
   const leaveScreen = useEffectEvent(() => {
     if (refusalCode) {
       router.replace(getAnalysisHref(analysis.id, "jury"));
       openSubscribePrompt(refusalCode);
+      void jobRunner.cancelJob(analysis.id);
       return;
     }
     if (analysis.status === "complete") void notificationAsync();

@@ -24,11 +24,11 @@ const KIND_LABELS: Record<RecordingKind, string> = { video: "Video", audio: "Aud
 
 const PLACEMENT_HINTS: Record<AnalysisMode, Record<RecordingKind, string>> = {
   presentation: {
-    video: "Put the phone where the jury would sit, with your hands in view.",
+    video: "Stand the phone upright where the jury would sit, with your hands in view.",
     audio: "Put the phone where the jury would sit.",
   },
   testimony: {
-    video: "Camera on witness. Ask your questions from off camera.",
+    video: "Camera on witness, phone upright. Ask your questions from off camera.",
     audio: "Put the phone near the witness, and speak up when you ask.",
   },
 };

@@ -1,4 +1,4 @@
-import { analysisInputSchema } from "@empanel/shared";
+import { analysisInputSchema, MAX_PANEL_SIZE } from "@empanel/shared";
 import type { ReactNode } from "react";
 
 import { ResultLoader } from "../../components/AnalysisLoader";
@@ -9,6 +9,7 @@ import { WitnessConsentField } from "../../components/setup/WitnessConsentField"
 import type { CompletedAnalysis } from "../../state/library/analyses";
 import { AppText } from "../../ui/AppText";
 import { Card } from "../../ui/Card";
+import { Notice } from "../../ui/Notice";
 import { Screen } from "../../ui/Screen";
 import { Heading, Section } from "../../ui/Section";
 
@@ -20,6 +21,12 @@ function TryAgainForm({ analysis, result }: CompletedAnalysis): ReactNode {
         title={analysis.title}
         message="The same jurors will hear the new take with no memory of the last one."
       />
+      {result.jurorResults.length > MAX_PANEL_SIZE && (
+        <Notice
+          tone="primary"
+          message={`A new take starts with the first ${MAX_PANEL_SIZE} of them. Use Add Jurors afterward for the rest.`}
+        />
+      )}
       <ReadinessNotice />
       {analysis.mode === "testimony" && <WitnessConsentField form={form} />}
       <Section title="To work on this time">

@@ -30,7 +30,7 @@ function MeasureCard({
   delivery: SpeakerDelivery;
 }): ReactNode {
   const { title, value, meaning, findings } = measure;
-  const [shownCount, setShownCount] = useState(COLLAPSED_FINDING_COUNT);
+  const [visibleFindingCount, setVisibleFindingCount] = useState(COLLAPSED_FINDING_COUNT);
   return (
     <Card>
       <Column gap="xs">
@@ -43,7 +43,7 @@ function MeasureCard({
         <AppText color="textSecondary">{meaning}</AppText>
       </Column>
       <DeliveryChart measure={measure} delivery={delivery} />
-      {findings.slice(0, shownCount).map((finding, index) => (
+      {findings.slice(0, visibleFindingCount).map((finding, index) => (
         <SeekableQuote
           key={index}
           timeSec={finding.timeSec}
@@ -51,11 +51,11 @@ function MeasureCard({
           badge={<Badge tone="warning" icon="flag-outline" label={describeFinding(finding)} />}
         />
       ))}
-      {findings.length > shownCount && (
+      {findings.length > visibleFindingCount && (
         <Button
           variant="secondary"
           label={`Show All ${findings.length}`}
-          onPress={() => setShownCount(findings.length)}
+          onPress={() => setVisibleFindingCount(findings.length)}
         />
       )}
     </Card>

@@ -14,6 +14,7 @@ import { ScoreCard } from "../../components/results/ScoreCard";
 import { useDatabaseQuery } from "../../hooks/useDatabaseQuery";
 import { openAnalysisScreen } from "../../navigation/routes";
 import { HeaderActions } from "../../navigation/ThemedStack";
+import type { Job } from "../../state/database/schema";
 import { findJob } from "../../state/jobs/jobRows";
 import { isTerminalState } from "../../state/jobs/jobState";
 import type { CompletedAnalysis } from "../../state/library/analyses";
@@ -30,14 +31,10 @@ function describeTokenUsage(tokenUsage: TokenUsage): string {
   return `Used ${formatCount(totalCount, "token")} on your Anthropic account, including ${formatCount(tokenUsage.outputTokens, "output token")} and ${formatCount(tokenUsage.cacheReadTokens, "cached token")}.`;
 }
 
-function AddJurorsNotice({ analysisId }: { analysisId: string }): ReactNode {
-  const { data: job } = useDatabaseQuery(["job", analysisId], (database) =>
-    findJob(database, analysisId),
-  );
-  if (!job) return null;
+function AddJurorsNotice({ job }: { job: Job }): ReactNode {
   const action = {
     label: "See Status",
-    onPress: () => openAnalysisScreen(analysisId, "processing"),
+    onPress: () => openAnalysisScreen(job.analysisId, "processing"),
   };
   return isTerminalState(job.state) ? (
     <Notice
@@ -57,6 +54,9 @@ function AddJurorsNotice({ analysisId }: { analysisId: string }): ReactNode {
 function Results(completed: CompletedAnalysis): ReactNode {
   const { analysis, result } = completed;
   const [openSheet, setOpenSheet] = useState<"export" | "actions" | null>(null);
+  const { data: job } = useDatabaseQuery(["job", analysis.id], (database) =>
+    findJob(database, analysis.id),
+  );
   const [firstPriority] = result.consultantReport.priorities;
 
   return (
@@ -70,7 +70,7 @@ function Results(completed: CompletedAnalysis): ReactNode {
             <AppText variant="caption">The scores describe the witness.</AppText>
           )}
         </Column>
-        <AddJurorsNotice analysisId={analysis.id} />
+        {job && <AddJurorsNotice job={job} />}
         <Section title="Fix this first">
           {firstPriority && <RewriteCard {...firstPriority} />}
         </Section>
@@ -86,7 +86,7 @@ function Results(completed: CompletedAnalysis): ReactNode {
                 variant="secondary"
                 icon="person-add-outline"
                 label="Add Jurors"
-                onPress={() => openAnalysisScreen(analysis.id, "jury")}
+                onPress={() => openAnalysisScreen(analysis.id, job ? "processing" : "jury")}
               />
             )}
           </Grid>

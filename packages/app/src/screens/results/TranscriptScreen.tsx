@@ -67,7 +67,7 @@ function TranscriptList({ analysis, result }: CompletedAnalysis): ReactNode {
   const [isFollowing, setIsFollowing] = useState(true);
   const activeIndex = useValue(() => findSegmentIndex(segments, timeSec$.get()));
   const searchTerm = normalizeSearchText(searchText);
-  const lines = groupReactionsBySegment(result, analysis.partySide).filter(({ segment }) =>
+  const lines = groupReactionsBySegment(result, analysis).filter(({ segment }) =>
     normalizeSearchText(segment.text).includes(searchTerm),
   );
 

@@ -85,7 +85,7 @@ function createListSection(heading: string, lines: ReportLine[]): ReportSection 
 }
 
 function buildSummarySection({ analysis, result }: CompletedAnalysis): ReportSection {
-  const extremeMoments = findExtremeMoments(groupReactionsBySegment(result, analysis.partySide));
+  const extremeMoments = findExtremeMoments(groupReactionsBySegment(result, analysis));
   return createListSection("Summary", [
     { text: result.consultantReport.summary },
     ...extremeMoments.map(({ segment, netTrustChange }) =>

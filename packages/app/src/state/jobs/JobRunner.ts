@@ -6,7 +6,7 @@ import { getActiveRoute } from "../UserStore";
 import { EMPTY_CHECKPOINT } from "./jobCheckpoint";
 import type { JobDependencies, JobProgress } from "./jobContext";
 import { deleteJob, findJob, insertJob, listJobs } from "./jobRows";
-import { INITIAL_JOB_STATE, isTerminalState } from "./jobState";
+import { canHaveServerResult, INITIAL_JOB_STATE, isTerminalState } from "./jobState";
 import { runJob } from "./runJob";
 import { sendJobDeletions } from "./sendJobDeletions";
 
@@ -37,12 +37,21 @@ export class JobRunner {
   /** Starts a first panel, or Add Jurors when the analysis is complete. */
   submitJob(analysisId: string, personas: Persona[]): Promise<void> {
     const route = getActiveRoute(this.dependencies.userStore.getState());
-    return this.createJob({ analysisId, personas, route, checkpoint: EMPTY_CHECKPOINT });
+    return this.createJob({
+      id: this.dependencies.services.device.createId(),
+      analysisId,
+      personas,
+      route,
+      checkpoint: EMPTY_CHECKPOINT,
+    });
   }
 
-  /** Repeats `job` under a new id, on the same route and from the same checkpoint. */
+  /** Repeats `job` on the same route and from the same checkpoint. */
   retryJob(job: Job): Promise<void> {
-    return this.createJob(job);
+    const id = canHaveServerResult(job.state)
+      ? job.id
+      : this.dependencies.services.device.createId();
+    return this.createJob({ ...job, id });
   }
 
   async cancelJob(analysisId: string): Promise<void> {
@@ -68,15 +77,13 @@ export class JobRunner {
     return account.id;
   }
 
-  private async createJob(fields: Omit<Job, "id" | "userId" | "state">): Promise<void> {
-    const { services, database } = this.dependencies;
+  private async createJob(fields: Omit<Job, "userId" | "state">): Promise<void> {
     const job = {
       ...fields,
-      id: services.device.createId(),
       userId: this.getUserId(fields.route),
       state: INITIAL_JOB_STATE,
     };
-    await insertJob(database, job);
+    await insertJob(this.dependencies.database, job);
     this.startRun(job);
   }
 

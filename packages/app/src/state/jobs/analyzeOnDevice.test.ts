@@ -99,6 +99,12 @@ it("waits for a connection while Anthropic is unreachable", async () => {
   expect((await waitForJobEnd(runtime, analysisId)).analysis.status).toBe("complete");
 });
 
+it("stops calling the model when every stream breaks", async () => {
+  phone.messagesApi.planResponse = () => ({ streamFault: "earlyEnd" });
+
+  expect((await submitUntilFailure()).state.errorCode).toBe("model_stream_broken");
+});
+
 it("labels the speakers of testimony", async () => {
   analysisId = await createDraft(runtime, { mode: "testimony" }, { durationSec: 67.89 });
 

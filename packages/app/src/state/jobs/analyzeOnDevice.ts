@@ -1,5 +1,5 @@
 import { generateAnalysisResult } from "@empanel/analysis/generateAnalysisResult";
-import { DEFAULT_MODEL_ID } from "@empanel/analysis/model/modelClient";
+import { DEFAULT_MODEL_ID, verifyModelAccess } from "@empanel/analysis/model/modelClient";
 import type { ModelSession } from "@empanel/analysis/model/modelSession";
 import { prepareRecording } from "@empanel/analysis/prepareRecording";
 import type { Transcriber } from "@empanel/analysis/transcript/transcriber";
@@ -85,6 +85,12 @@ async function generateResult(run: DeviceRun): Promise<AnalysisResult> {
     },
     onConsultantStart: () => run.reportProgress({ stage: "consultant" }),
   });
+}
+
+/** Costs one output token, and keeps an offline job from decoding its recording on every attempt. */
+export async function checkModelConnection({ services }: JobContext): Promise<StepOutcome> {
+  await verifyModelAccess(await createStoredKeyClient(services), DEFAULT_MODEL_ID);
+  return { type: "resumed" };
 }
 
 /** The `byok` route: the server's pipeline, run on the phone from the job's last checkpoint. */

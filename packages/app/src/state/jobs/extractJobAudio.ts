@@ -5,7 +5,7 @@ import type { ExtractedAudio } from "../../services/media";
 import type { JobContext } from "./jobContext";
 import type { JobInput } from "./loadJobInput";
 
-/** A video's sound may end this much before its picture. */
+/** The audio track may end this much before the video track. */
 const MAX_MISSING_AUDIO_SEC = 15;
 
 /** Refuses a truncated video, whose header declares more than the decoder can read. */

@@ -157,6 +157,32 @@ describe("the upload", () => {
   });
 });
 
+it("fetches the counted result on Retry after saving it failed", async () => {
+  await submitUntilPhase("polling");
+  vi.spyOn(runtime.database, "write").mockRejectedValueOnce(new Error("disk full"));
+
+  await runtime.jobRunner.retryJob(await waitForPhase(runtime, analysisId, "failed"));
+
+  await expectOneCountedResult();
+});
+
+it("uses a new id on Retry after the server's job failed", async () => {
+  backend.jobStatusOverride = FAILED_STATUS;
+  const failedJob = await submitUntilPhase("failed");
+
+  await runtime.jobRunner.retryJob(failedJob);
+
+  expect((await findJob(runtime.database, analysisId)).id).not.toBe(failedJob.id);
+});
+
+it("deletes a running job on the server with Delete All Data", async () => {
+  await submitUntilPhase("polling");
+
+  await deleteAllData(runtime);
+
+  expect(backend.jobs.size).toBe(0);
+});
+
 it("deletes the server's copy of a saved result", async () => {
   await submitUntilEnd();
   await vi.advanceTimersByTimeAsync(0);

@@ -74,9 +74,9 @@ export async function uploadJob(context: JobContext): Promise<StepOutcome> {
   if (getRemainingAnalysisCount(account) === 0) throw createQuotaError(account);
 
   const input = await loadJobInput(context);
+  assertDurationWithinLimit(input.recording.durationSec, getMaxDurationSec(account.plan));
   if (input.analysisRequest.existingResult) return submitRequest(context, input, null);
 
-  assertDurationWithinLimit(input.recording.durationSec, getMaxDurationSec(account.plan));
   const extractedAudio = canUploadOriginal(input.recording)
     ? null
     : await extractJobAudio(context, input);

@@ -34,6 +34,18 @@ export function listJobs(database: LibraryDatabase): Promise<Job[]> {
   return database.read((queries) => queries.select().from(jobs));
 }
 
+/** Lists the ids of running and ended jobs that may still exist on the server. */
+export async function listHostedJobIds(database: LibraryDatabase): Promise<string[]> {
+  const rows = await database.read((queries) =>
+    queries
+      .select({ id: jobs.id })
+      .from(jobs)
+      .where(eq(jobs.route, "hosted"))
+      .union(queries.select({ id: pendingJobDeletions.jobId }).from(pendingJobDeletions)),
+  );
+  return rows.map((row) => row.id);
+}
+
 export async function findJob(database: LibraryDatabase, analysisId: string): Promise<Job | null> {
   const [job] = await database.read((queries) =>
     queries.select().from(jobs).where(eq(jobs.analysisId, analysisId)),
@@ -45,6 +57,8 @@ export async function findJob(database: LibraryDatabase, analysisId: string): Pr
 export function insertJob(database: LibraryDatabase, job: Job): Promise<void> {
   return database.write(async (queries) => {
     await removeJobRow(queries, job.analysisId);
+    // A retry can keep the id of the job that it replaces.
+    await queries.delete(pendingJobDeletions).where(eq(pendingJobDeletions.jobId, job.id));
     await queries.insert(jobs).values(job);
     await updateUnfinishedAnalysis(queries, job.analysisId, {
       status: ANALYSIS_STATUS_BY_PHASE[job.state.phase],

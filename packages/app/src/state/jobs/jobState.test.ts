@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, it } from "vitest";
 
-import { INITIAL_JOB_STATE, reduceJobState } from "./jobState";
+import { computeReconnectDelayMs, INITIAL_JOB_STATE, reduceJobState } from "./jobState";
 
 function createFailure(errorCode, overrides = {}) {
   return { type: "stepFailed", errorCode, jitter: 1, ...overrides };
@@ -43,6 +43,19 @@ it("waits for a connection without a limit", () => {
   expect(reduceEvents(Array(100).fill(createFailure("network_unreachable"))).phase).toBe(
     "waitingForConnection",
   );
+});
+
+it.each([
+  [1, 10_000],
+  [3, 40_000],
+  [30, 900_000],
+])("after %i dropped uploads waits %i ms for a connection", (uploadCount, delayMs) => {
+  const events = Array(uploadCount).fill([
+    { type: "serverJobMissing" },
+    createFailure("network_unreachable"),
+  ]);
+
+  expect(computeReconnectDelayMs(reduceEvents(events.flat()))).toBe(delayMs);
 });
 
 it("never retries before Retry-After", () => {

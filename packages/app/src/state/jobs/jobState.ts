@@ -4,6 +4,8 @@ const MAX_RETRY_COUNT = 8;
 const MAX_SUBMISSION_COUNT = 4;
 const BASE_BACKOFF_MS = 2000;
 const MAX_BACKOFF_MS = 60_000;
+const BASE_RECONNECT_DELAY_MS = 10_000;
+const MAX_RECONNECT_DELAY_MS = 15 * 60_000;
 
 type JobPhase =
   /** Hosted: asks whether the server has the job. `byok`: runs the analysis. */
@@ -14,13 +16,15 @@ type JobPhase =
   | { phase: "waitingForSignIn" }
   | { phase: "backingOff"; errorCode: ErrorCode; delayMs: number }
   | { phase: "refused"; errorCode: QuotaErrorCode }
-  | { phase: "failed"; errorCode: ErrorCode };
+  | { phase: "failed"; errorCode: ErrorCode; isReportedByServer?: boolean };
 
 interface JobCounters {
-  /** Consecutive transient failures. */
+  /** Transient failures since the server last accepted or reported the job. */
   retryCount: number;
   /** Uploads that the server accepted. */
   submissionCount: number;
+  /** Uploads started since the last accepted one. */
+  uploadAttemptCount: number;
 }
 
 export type JobState = JobPhase & JobCounters;
@@ -41,7 +45,12 @@ export type JobEvent =
   | { type: "serverJobFailed"; errorCode: ErrorCode }
   | StepFailure;
 
-export const INITIAL_JOB_STATE: JobState = { phase: "starting", retryCount: 0, submissionCount: 0 };
+export const INITIAL_JOB_STATE: JobState = {
+  phase: "starting",
+  retryCount: 0,
+  submissionCount: 0,
+  uploadAttemptCount: 0,
+};
 
 export const ANALYSIS_STATUS_BY_PHASE: Record<JobState["phase"], AnalysisStatus> = {
   starting: "processing",
@@ -56,6 +65,19 @@ export const ANALYSIS_STATUS_BY_PHASE: Record<JobState["phase"], AnalysisStatus>
 
 export function isTerminalState({ phase }: JobState): boolean {
   return phase === "failed" || phase === "refused";
+}
+
+/** Whether the server may hold this job's result, for which it may already have consumed quota. */
+export function canHaveServerResult(state: JobState): boolean {
+  return state.phase === "failed" && state.submissionCount > 0 && !state.isReportedByServer;
+}
+
+/** Doubles with each repeated upload, so that a network that drops uploads wastes little data. */
+export function computeReconnectDelayMs({ uploadAttemptCount }: JobState): number {
+  return Math.min(
+    MAX_RECONNECT_DELAY_MS,
+    BASE_RECONNECT_DELAY_MS * 2 ** Math.max(0, uploadAttemptCount - 1),
+  );
 }
 
 function computeBackoffMs(retryCount: number, { retryAfterSec = 0, jitter }: StepFailure): number {
@@ -80,6 +102,7 @@ function applyStepFailure(counters: JobCounters, failure: StepFailure): JobState
     case "rate_limited":
     case "model_rate_limited":
     case "model_overloaded":
+    case "model_stream_broken":
       if (counters.retryCount >= MAX_RETRY_COUNT)
         return { ...counters, phase: "failed", errorCode };
       return {
@@ -96,21 +119,21 @@ function applyStepFailure(counters: JobCounters, failure: StepFailure): JobState
 
 export function reduceJobState(state: JobState, event: JobEvent): JobState {
   if (isTerminalState(state)) return state;
-  const { retryCount, submissionCount } = state;
-  const counters = { retryCount, submissionCount };
+  const { retryCount, submissionCount, uploadAttemptCount } = state;
+  const counters = { retryCount, submissionCount, uploadAttemptCount };
   switch (event.type) {
     case "resumed":
       return { ...counters, phase: "starting" };
     case "serverJobMissing":
       return submissionCount < MAX_SUBMISSION_COUNT
-        ? { ...counters, phase: "uploading" }
+        ? { ...counters, phase: "uploading", uploadAttemptCount: uploadAttemptCount + 1 }
         : { ...counters, phase: "failed", errorCode: "analysis_unavailable" };
     case "uploadAccepted":
-      return { phase: "polling", retryCount: 0, submissionCount: submissionCount + 1 };
+      return { ...INITIAL_JOB_STATE, phase: "polling", submissionCount: submissionCount + 1 };
     case "serverJobRunning":
-      return { phase: "polling", retryCount: 0, submissionCount };
+      return { ...INITIAL_JOB_STATE, phase: "polling", submissionCount };
     case "serverJobFailed":
-      return { ...counters, phase: "failed", errorCode: event.errorCode };
+      return { ...counters, phase: "failed", errorCode: event.errorCode, isReportedByServer: true };
     case "stepFailed":
       return applyStepFailure(counters, event);
   }

@@ -1,13 +1,11 @@
 import { throwIfAborted } from "@empanel/shared";
 
-import { analyzeOnDevice } from "./analyzeOnDevice";
+import { analyzeOnDevice, checkModelConnection } from "./analyzeOnDevice";
 import { fetchJobStatus, uploadJob } from "./hostedSteps";
 import type { JobContext, StepOutcome } from "./jobContext";
-import type { JobState } from "./jobState";
+import { computeReconnectDelayMs, type JobState } from "./jobState";
 
 const POLL_INTERVAL_MS = 1000;
-/** A captive portal or a restarting server recovers without a connectivity event. */
-const RECONNECT_INTERVAL_MS = 10_000;
 const SIGN_IN_CHECK_INTERVAL_MS = 60_000;
 
 type Subscribe = (listener: () => void) => () => void;
@@ -56,9 +54,13 @@ export async function performJobStep(context: JobContext, state: JobState): Prom
       await waitForEvent(signal, POLL_INTERVAL_MS);
       return fetchJobStatus(context);
     case "waitingForConnection":
-      await waitForEvent(signal, RECONNECT_INTERVAL_MS, services.device.addReconnectListener);
-      // A hosted job stays in this phase until a request succeeds.
-      return job.route === "hosted" ? fetchJobStatus(context) : { type: "resumed" };
+      // The timeout covers a captive portal or a server, which recover without a connectivity event.
+      await waitForEvent(
+        signal,
+        computeReconnectDelayMs(state),
+        services.device.addReconnectListener,
+      );
+      return job.route === "hosted" ? fetchJobStatus(context) : checkModelConnection(context);
     case "waitingForSignIn":
       await waitForEvent(signal, SIGN_IN_CHECK_INTERVAL_MS, (listener) =>
         userStore.state$.onChange(listener),

@@ -29,7 +29,7 @@ export interface LibraryFilter {
   mode: AnalysisMode | null;
 }
 
-/** What New Analysis knows before a recording exists. */
+/** The form values of a draft, and the take that it repeats. */
 export interface DraftInput extends AnalysisInput {
   parentAnalysisId: string | null;
 }

@@ -2,9 +2,6 @@ import {
   assertDurationWithinLimit,
   assertImportableFileName,
   CodedError,
-  DEFAULT_ANALYSIS_SETUP,
-  type ErrorCode,
-  getErrorCode,
   getFileExtension,
   type Recording,
 } from "@empanel/shared";
@@ -13,11 +10,7 @@ import type { MediaProperties } from "../../services/media";
 import type { Services } from "../../services/services";
 import type { IncomingFile } from "../../services/storage";
 import type { LibraryDatabase } from "../database/LibraryDatabase";
-import { recordings } from "../database/schema";
 import { type DraftInput, insertDraft } from "./analyses";
-
-/** Failures that show a file to be unusable. After any other, a take is kept for the next launch. */
-const UNPLAYABLE_FILE_CODES: ErrorCode[] = ["empty_file", "unreadable_media", "no_audio_track"];
 
 interface DraftDependencies {
   services: Services;
@@ -30,7 +23,10 @@ interface ProbedFile extends MediaProperties {
 }
 
 /** Stores the file under a UUID, because Android's decoders do not percent-decode paths. */
-function storeFile({ device, recordingStore }: Services, file: IncomingFile): Promise<string> {
+export function storeFile(
+  { device, recordingStore }: Services,
+  file: IncomingFile,
+): Promise<string> {
   return recordingStore.saveFile(file, `${device.createId()}.${getFileExtension(file.name)}`);
 }
 
@@ -87,7 +83,7 @@ export async function importRecording(
   }
 }
 
-async function createDraftFromTake(
+export async function createDraftFromTake(
   dependencies: DraftDependencies,
   input: DraftInput,
   localUri: string,
@@ -119,42 +115,5 @@ export async function saveTake(
     throw new CodedError("take_not_saved", `file ${file.name} could not be saved as a draft`, {
       cause,
     });
-  }
-}
-
-/** Moves takes that a crash left behind into the store, and lists the stored files without a row. */
-export async function collectOrphanedFiles({
-  services,
-  database,
-}: DraftDependencies): Promise<string[]> {
-  for (const file of await services.recordingStore.listUnsavedTakes())
-    await storeFile(services, file);
-  const rows = await database.read((queries) =>
-    queries.select({ localUri: recordings.localUri }).from(recordings),
-  );
-  const knownUris = new Set(rows.map((row) => row.localUri));
-  return (await services.recordingStore.listLocalUris()).filter(
-    (localUri) => !knownUris.has(localUri),
-  );
-}
-
-/** Makes a draft of each playable file, with the setup of the take that was in progress, if any. */
-export async function recoverOrphanedFiles(
-  dependencies: DraftDependencies,
-  localUris: string[],
-  pendingTake: DraftInput | null,
-): Promise<void> {
-  const input = pendingTake ?? {
-    ...DEFAULT_ANALYSIS_SETUP,
-    title: "Recovered recording",
-    parentAnalysisId: null,
-  };
-  for (const localUri of localUris) {
-    try {
-      await createDraftFromTake(dependencies, input, localUri);
-    } catch (error) {
-      if (UNPLAYABLE_FILE_CODES.includes(getErrorCode(error)))
-        await dependencies.services.recordingStore.deleteFile(localUri);
-    }
   }
 }

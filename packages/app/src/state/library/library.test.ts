@@ -90,15 +90,20 @@ describe("recovery at launch", () => {
   });
 
   it.each([
-    ["unreadable_media", 0],
-    ["import_failed", 1],
-  ])("after probe error %s keeps %i files", async (probeErrorCode, expectedCount) => {
-    store.addFile("recorder/take.mov", { probeErrorCode });
+    ["unreadable_media", 4, 1],
+    ["unreadable_media", 5, 0],
+    ["import_failed", 5, 1],
+  ])(
+    "after probe error %s at %i launches keeps %i files",
+    async (probeErrorCode, launchCount, expectedCount) => {
+      store.addFile("recorder/take.mov", { probeErrorCode });
 
-    await restartRuntime(runtime);
+      for (let launchIndex = 0; launchIndex < launchCount; launchIndex++)
+        await restartRuntime(runtime);
 
-    expect(store.files.size).toBe(expectedCount);
-  });
+      expect(store.files.size).toBe(expectedCount);
+    },
+  );
 
   it("does not duplicate a saved draft", async () => {
     await createDraft(runtime);

@@ -5,7 +5,7 @@ import type { LibraryDatabase } from "../database/LibraryDatabase";
 import { analyses } from "../database/schema";
 
 /** More points than this cannot be told apart in a chart of a phone's width. */
-export const MAX_PROGRESS_ENTRY_COUNT = 30;
+const MAX_PROGRESS_ENTRY_COUNT = 30;
 
 export type ProgressMetric = keyof Scores | "pace";
 

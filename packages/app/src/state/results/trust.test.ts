@@ -8,6 +8,8 @@ import {
   listReactions,
 } from "./trust";
 
+const SETUP = { partySide: "plaintiff", trialPhase: "opening" };
+
 function createJuror(name, lean, effectsByTime) {
   const moments = Object.entries(effectsByTime).map(([time, effect]) => ({
     timeSec: Number(time),
@@ -27,13 +29,22 @@ const result = {
 };
 
 it("accumulates the panel's trust, with a sway counted toward the juror's lean", () => {
-  const timeline = computeTrustTimeline(listReactions(jurorResults, "plaintiff"));
+  const timeline = computeTrustTimeline(listReactions(jurorResults, SETUP));
 
   expect(timeline.map((point) => point.level)).toEqual([1, 1, 2, 3, 2, 1]);
 });
 
+it("infers no trust change from a sway on cross", () => {
+  expect(
+    listReactions([createJuror("Ann", "plaintiff", { 0: "sway" })], {
+      ...SETUP,
+      trialPhase: "cross",
+    }),
+  ).toMatchObject([{ trustChange: 0 }]);
+});
+
 it("marks each transcript line with the jurors who reacted", () => {
-  const names = groupReactionsBySegment(result, "plaintiff").map(({ reactions }) =>
+  const names = groupReactionsBySegment(result, SETUP).map(({ reactions }) =>
     reactions.map(({ persona }) => persona.name).join(),
   );
 
@@ -41,7 +52,7 @@ it("marks each transcript line with the jurors who reacted", () => {
 });
 
 it("finds the best and the worst line", () => {
-  expect(findExtremeMoments(groupReactionsBySegment(result, "plaintiff"))).toMatchObject([
+  expect(findExtremeMoments(groupReactionsBySegment(result, SETUP))).toMatchObject([
     { segment: { startSec: 10 }, netTrustChange: 2 },
     { segment: { startSec: 20 }, netTrustChange: -2 },
   ]);

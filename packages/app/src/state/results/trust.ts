@@ -1,10 +1,11 @@
 import {
   type AnalysisResult,
+  type AnalysisSetup,
   getLeanAlignment,
   type JurorResult,
+  type Lean,
   type LeanAlignment,
   type Moment,
-  type PartySide,
   type Persona,
   type TranscriptSegment,
 } from "@empanel/shared";
@@ -30,15 +31,22 @@ export interface SegmentReactions {
   netTrustChange: number;
 }
 
+type TrustSetup = Pick<AnalysisSetup, "partySide" | "trialPhase">;
+
+function getSwayChange(lean: Lean, { partySide, trialPhase }: TrustSetup): number {
+  // On cross the witness may belong to either side, so a lean implies no change in trust.
+  return trialPhase === "cross" ? 0 : SWAY_CHANGES[getLeanAlignment(lean, partySide)];
+}
+
 /** Lists the moments of `jurorResults` in time order. */
-export function listReactions(jurorResults: JurorResult[], partySide: PartySide): Reaction[] {
+export function listReactions(jurorResults: JurorResult[], setup: TrustSetup): Reaction[] {
   return jurorResults
     .flatMap(({ moments, lean, personaSnapshot }) => {
       const changes = {
         trustUp: 1,
         trustDown: -1,
         note: 0,
-        sway: SWAY_CHANGES[getLeanAlignment(lean, partySide)],
+        sway: getSwayChange(lean, setup),
       };
       return moments.map((moment) => ({
         ...moment,
@@ -65,14 +73,14 @@ export function findSegmentIndex(segments: TranscriptSegment[], timeSec: number)
 /** Returns one entry per segment. A moment that was only seen belongs to no segment. */
 export function groupReactionsBySegment(
   { transcript: { segments }, jurorResults }: AnalysisResult,
-  partySide: PartySide,
+  setup: TrustSetup,
 ): SegmentReactions[] {
   const groups = segments.map((segment): SegmentReactions => ({
     segment,
     reactions: [],
     netTrustChange: 0,
   }));
-  for (const reaction of listReactions(jurorResults, partySide)) {
+  for (const reaction of listReactions(jurorResults, setup)) {
     const group = groups[findSegmentIndex(segments, reaction.timeSec)];
     if (!group || !reaction.quote) continue;
     group.reactions.push(reaction);
