@@ -141,13 +141,13 @@ describe("Settings", () => {
   it.each([
     ["Sign Out", "Sign Out and Keep Library"],
     ["Delete Account", "Delete My Account"],
-  ])("returns to Onboarding after %s", async (rowLabel, confirmLabel) => {
+  ])("offers sign-in after %s", async (rowLabel, confirmLabel) => {
     await launchApp(await preparePhone(), "/settings");
 
     await pressControl(rowLabel);
     await pressControl(confirmLabel);
 
-    await expectText("Continue with Email");
+    await expectText(/Sign in to use your free analysis/);
   });
 
   it("deletes nothing until DELETE is typed", async () => {

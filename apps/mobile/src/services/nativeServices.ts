@@ -12,6 +12,7 @@ import { mediaPicker } from "./media/mediaPicker";
 import { probeMedia } from "./media/probeMedia";
 import { sampleFrames } from "./media/sampleFrames";
 import { recorder } from "./recorder/recorder";
+import { retryAfterBackground } from "./retryAfterBackground";
 import { sharing } from "./sharing";
 import { speechRecognizer } from "./speech/speechRecognizer";
 import { databaseFile } from "./storage/databaseFile";
@@ -34,7 +35,12 @@ export function createNativeServices({
     databaseFile,
     device,
     keystore,
-    mediaDecoder: { probeMedia, extractAudio, sampleFrames },
+    mediaDecoder: {
+      probeMedia: (uri) => retryAfterBackground(() => probeMedia(uri)),
+      extractAudio: (uri, signal) => retryAfterBackground(() => extractAudio(uri, signal)),
+      sampleFrames: (uri, timesSec, signal) =>
+        retryAfterBackground(() => sampleFrames(uri, timesSec, signal)),
+    },
     mediaPicker,
     recorder,
     recordingStore,

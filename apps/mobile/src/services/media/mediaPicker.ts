@@ -6,7 +6,7 @@ import { File, Paths } from "expo-file-system";
 import { launchImageLibraryAsync } from "expo-image-picker";
 import { Platform } from "react-native";
 
-import { allocateScratchFile } from "../storage/directories";
+import { allocateScratchFile, deleteFileIfPresent } from "../storage/directories";
 
 /** The picker's own copy blocks the Android UI, so it is used only after a copy came out empty. */
 let shouldPickerCopy = false;
@@ -20,7 +20,6 @@ async function copyFromContentProvider({
   name,
   size = 0,
 }: DocumentPickerAsset): Promise<IncomingFile> {
-  assertImportableFileName(name);
   if (size > Paths.availableDiskSpace) {
     throw new CodedError(
       "storage_full",
@@ -44,6 +43,12 @@ async function pickFromFiles(): Promise<IncomingFile | null> {
   // iOS always returns a copy. Android returns the user's original, which must not be moved.
   const isCopy = Platform.OS === "ios" || shouldPickerCopy;
   shouldPickerCopy = false;
+  try {
+    assertImportableFileName(asset.name);
+  } catch (error) {
+    if (isCopy) deleteFileIfPresent(new File(asset.uri));
+    throw error;
+  }
   return isCopy ? asset : copyFromContentProvider(asset);
 }
 

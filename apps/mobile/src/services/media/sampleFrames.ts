@@ -9,6 +9,7 @@ import { File } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import type { VideoPlayer, VideoThumbnail } from "expo-video";
 
+import { retryAfterBackground } from "../retryAfterBackground";
 import { withLoadedPlayer } from "./withLoadedPlayer";
 
 async function encodeThumbnail(thumbnail: VideoThumbnail): Promise<string> {
@@ -43,7 +44,9 @@ export function sampleFrames(
     const frames: SampledFrame[] = [];
     for (const timeSec of timesSec) {
       throwIfAborted(signal);
-      const frame = await sampleFrame(player, timeSec).catch(() => null);
+      const frame = await retryAfterBackground(() => sampleFrame(player, timeSec)).catch(
+        () => null,
+      );
       if (frame) frames.push(frame);
     }
     // Without any frame, the video would be analyzed as audio only.

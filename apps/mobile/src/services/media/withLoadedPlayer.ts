@@ -4,6 +4,7 @@ import { createVideoPlayer, type SourceLoadEventPayload, type VideoPlayer } from
 const LOAD_TIMEOUT_MS = 20_000;
 
 function loadSource(player: VideoPlayer, uri: string): Promise<SourceLoadEventPayload> {
+  let loadedSource: SourceLoadEventPayload | undefined;
   let timer: ReturnType<typeof setTimeout>;
   return new Promise<SourceLoadEventPayload>((resolve, reject) => {
     function rejectAsUnreadable(cause: unknown): void {
@@ -14,13 +15,19 @@ function loadSource(player: VideoPlayer, uri: string): Promise<SourceLoadEventPa
         reject(new CodedError("import_failed", `no sourceLoad event within ${LOAD_TIMEOUT_MS} ms`)),
       LOAD_TIMEOUT_MS,
     );
-    player.addListener("sourceLoad", (source) => {
-      // iOS also emits this event for a source that failed or was cleared.
+    // iOS also emits `sourceLoad` for a source that failed or was cleared.
+    function resolveIfPlayable(source: SourceLoadEventPayload): void {
       if (Number.isFinite(source.duration) && source.duration > 0 && player.status !== "error")
         resolve(source);
+    }
+    player.addListener("sourceLoad", (source) => {
+      loadedSource = source;
+      resolveIfPlayable(source);
     });
     player.addListener("statusChange", ({ status, error }) => {
       if (status === "error") rejectAsUnreadable(error);
+      // Android can learn the duration after its only `sourceLoad` event.
+      else if (loadedSource) resolveIfPlayable({ ...loadedSource, duration: player.duration });
     });
     player.replaceAsync(uri).catch(rejectAsUnreadable);
   }).finally(() => clearTimeout(timer));

@@ -23,6 +23,7 @@ function VideoCaptureView({ facing, onReady }: CaptureViewProps): ReactNode {
       style={StyleSheet.absoluteFill}
       mode="video"
       facing={facing}
+      responsiveOrientationWhenOrientationLocked
       videoQuality="720p"
       videoBitrate={RECORDING_BITS_PER_SEC.video}
       onCameraReady={() => cameraRef.current && onReady(createCameraCapture(cameraRef.current))}

@@ -38,6 +38,18 @@ function createRecognitionOptions(uri: string, locale: string): ExpoSpeechRecogn
   };
 }
 
+/** Whether both results are versions of one utterance. */
+function hasSameStart(
+  { segments: [first] }: ExpoSpeechRecognitionResult,
+  { segments: [second] }: ExpoSpeechRecognitionResult,
+): boolean {
+  return (
+    first !== undefined &&
+    first.endTimeMillis > 0 &&
+    first.startTimeMillis === second?.startTimeMillis
+  );
+}
+
 /**
  * Returns the final results, followed by any partial result that was never finalized. Events carry
  * no recognition id, so calls must not overlap.
@@ -48,7 +60,7 @@ export async function recognizeFile(
   signal: AbortSignal,
 ): Promise<ExpoSpeechRecognitionResult[]> {
   throwIfAborted(signal);
-  const finalResults: ExpoSpeechRecognitionResult[] = [];
+  let finalResults: ExpoSpeechRecognitionResult[] = [];
   let partialResults: ExpoSpeechRecognitionResult[] = [];
   let failure: CodedError | null = null;
 
@@ -61,9 +73,15 @@ export async function recognizeFile(
     const subscriptions = [
       ExpoSpeechRecognitionModule.addListener("result", ({ isFinal, results: [result] }) => {
         if (!result?.transcript.trim()) return;
-        if (isFinal) finalResults.push(result);
+        // Before iOS 18, a finished utterance is marked only by its words' nonzero confidence.
+        const isFinished = isFinal || result.segments.some((segment) => segment.confidence > 0);
+        if (isFinished)
+          finalResults = [
+            ...finalResults.filter((earlier) => !hasSameStart(earlier, result)),
+            result,
+          ];
         // The word times of a partial result are placeholders.
-        partialResults = isFinal ? [] : [{ ...result, segments: [] }];
+        partialResults = isFinished ? [] : [{ ...result, segments: [] }];
       }),
       ExpoSpeechRecognitionModule.addListener("error", ({ error }) => {
         if (!EMPTY_CLIP_ERRORS.includes(error)) {

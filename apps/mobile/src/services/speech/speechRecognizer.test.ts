@@ -32,7 +32,14 @@ beforeEach(() => {
 
 function createResultEvent(transcript, { isFinal = true, startTimeMillis } = {}) {
   const segments = startTimeMillis
-    ? [{ segment: transcript, startTimeMillis, endTimeMillis: startTimeMillis + 1000 }]
+    ? [
+        {
+          segment: transcript,
+          startTimeMillis,
+          endTimeMillis: startTimeMillis + 1000,
+          confidence: 0.9,
+        },
+      ]
     : [];
   return ["result", { isFinal, results: [{ transcript, segments }] }];
 }
@@ -80,6 +87,17 @@ describe("a clip", () => {
     expect(await transcribeWithEvents([...partialEvents, ...finalEvents, END_EVENT])).toMatchObject(
       [{ text: "He" }, { text: "knew" }],
     );
+  });
+
+  it("keeps each finished utterance once when only the last is marked final", async () => {
+    const events = [
+      createResultEvent("He", { isFinal: false, startTimeMillis: 1000 }),
+      createResultEvent("knew", { isFinal: false, startTimeMillis: 4000 }),
+      createResultEvent("knew", { startTimeMillis: 4000 }),
+      END_EVENT,
+    ];
+
+    expect(await transcribeWithEvents(events)).toMatchObject([{ text: "He" }, { text: "knew" }]);
   });
 
   it("spreads words without times over the clip", async () => {

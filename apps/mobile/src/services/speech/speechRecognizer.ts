@@ -7,6 +7,7 @@ import { ExpoSpeechRecognitionModule } from "expo-speech-recognition";
 import pLimit from "p-limit";
 import { Platform } from "react-native";
 
+import { retryAfterBackground } from "../retryAfterBackground";
 import { allocateScratchFile, deleteFileIfPresent } from "../storage/directories";
 import { convertResultsToWords } from "./convertResultsToWords";
 import { recognizeFile } from "./recognizeFile";
@@ -85,7 +86,8 @@ export const speechRecognizer: SpeechRecognizer = {
     if (!granted)
       throw new CodedError("microphone_denied", "the microphone permission is not granted");
     return {
-      transcribeClip: (audio, clip, signal) => runExclusively(transcribeClip, audio, clip, signal),
+      transcribeClip: (audio, clip, signal) =>
+        runExclusively(() => retryAfterBackground(() => transcribeClip(audio, clip, signal))),
     };
   },
 };
