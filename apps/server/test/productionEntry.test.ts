@@ -36,6 +36,7 @@ afterAll(() => rm(modelDirectory, { recursive: true }));
 it("names the missing settings and exits with 1", async () => {
   const result = await execa(process.execPath, ["--import", "tsx", SERVER_ENTRY_PATHS.production], {
     extendEnv: false,
+    env: {},
     reject: false,
   });
 
