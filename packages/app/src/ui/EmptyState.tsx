@@ -25,12 +25,17 @@ export function EmptyState({ icon, tone, title, message, action }: EmptyStatePro
       <AppText color="textSecondary" isCentered>
         {message}
       </AppText>
-      {action && <Button {...action} />}
+      {action && (
+        <View style={styles.action}>
+          <Button {...action} />
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  action: { minWidth: 180 },
   container: {
     alignItems: "center",
     alignSelf: "center",
