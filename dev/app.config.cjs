@@ -1,9 +1,7 @@
 const mobileConfig = require("@empanel/mobile/app.json");
 
-// Asset paths are relative to the project, so they are redirected to the mobile project's.
-const { expo } = JSON.parse(
-  JSON.stringify(mobileConfig).replaceAll("./assets/", "../apps/mobile/assets/"),
-);
+// Asset and plugin paths are relative, so they are redirected to the mobile project.
+const { expo } = JSON.parse(JSON.stringify(mobileConfig).replaceAll('"./', '"../apps/mobile/'));
 const bundleId = "app.empanel.development";
 
 module.exports = {

@@ -39,7 +39,7 @@ export const STORAGE_FACTS: Fact[] = [
     icon: "person-outline",
     label: "Your account holds only counters",
     detail:
-      "Empanel keeps your email address or Apple identifier, your plan, and how many analyses you’ve used.",
+      "Empanel keeps your email address or Apple identifier, your plan, and how many analyses you’ve used. If you delete your account, all that remains is a scrambled marker that the free analysis was used.",
   },
   {
     icon: "key-outline",
